@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'domain',
+  testEnvironment: 'node',
+  transform: { '\\.ts$': '<rootDir>/../jest.transform.js' },
+};

@@ -1,0 +1,18 @@
+import airlines from './airlines.json';
+
+export interface Airline {
+  name: string;
+  iata: string;
+  icao: string;
+}
+
+const airlinesByIata = new Map<string, Airline>(airlines.map((airline) => [airline.iata, airline]));
+const airlinesByIcao = new Map<string, Airline>(airlines.map((airline) => [airline.icao, airline]));
+
+export function findAirlineByIata(iataCode: string): Airline | undefined {
+  return airlinesByIata.get(iataCode);
+}
+
+export function findAirlineByIcao(icaoCode: string): Airline | undefined {
+  return airlinesByIcao.get(icaoCode);
+}

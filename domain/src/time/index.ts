@@ -1,0 +1,5 @@
+export * from './clock-time';
+export * from './duration';
+export * from './local-date';
+export * from './time-schemas';
+export * from './time-zone';
