@@ -1,1 +1,2 @@
+export * from './airport-table';
 export * from './home-airport';
