@@ -1,0 +1,3 @@
+const { createJestConfig } = require('./jest.base.config');
+
+module.exports = createJestConfig('android');

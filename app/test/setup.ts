@@ -1,0 +1,47 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+// React Native loads its components lazily, so with a cold cache Babel runs inside the first test of a file.
+const TEST_TIMEOUT_MS = 120_000;
+const ASYNC_QUERY_TIMEOUT_MS = 10_000;
+
+jest.setTimeout(TEST_TIMEOUT_MS);
+configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
+setUpTests();
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+}));
+
+// Reporting the fonts as loaded lets the first render show content.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual<object>('expo-font'),
+  useFonts: () => [true, null],
+}));
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual<object>('expo-haptics'),
+  impactAsync: jest.fn(() => Promise.resolve()),
+  notificationAsync: jest.fn(() => Promise.resolve()),
+  selectionAsync: jest.fn(() => Promise.resolve()),
+}));
+
+// The vendor's mock leaves the bytes at zero, which would make all generated ids equal.
+jest.mock('expo-crypto', () => {
+  const { webcrypto } = jest.requireActual<{ webcrypto: Crypto }>('node:crypto');
+  return {
+    getRandomBytes: (byteCount: number) => webcrypto.getRandomValues(new Uint8Array(byteCount)),
+    getRandomValues: (array: Uint8Array<ArrayBuffer>) => webcrypto.getRandomValues(array),
+    randomUUID: () => webcrypto.randomUUID(),
+  };
+});
