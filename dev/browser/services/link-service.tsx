@@ -1,0 +1,24 @@
+import type { LinkService } from '@airport/app/src/platform/platform-services';
+
+import { showOverlay } from '../overlays/show-overlay';
+import { dialogService } from './dialog-service';
+
+export const linkService: LinkService = {
+  async openUrl(url) {
+    const isConfirmed = await showOverlay({
+      variant: 'sheet',
+      title: 'Open link',
+      cancelLabel: 'Close',
+      confirmLabel: 'Open',
+      children: <pre>{url}</pre>,
+    });
+    if (isConfirmed) {
+      window.open(url, '_blank', 'noopener');
+    }
+  },
+
+  openSystemSettings() {
+    dialogService.showAlert('System settings', "On a phone, this opens the app's page in Settings.");
+    return Promise.resolve();
+  },
+};
