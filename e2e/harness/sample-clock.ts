@@ -1,0 +1,5 @@
+/** Sunday, 1:12 PM in St. Thomas. The API is frozen at this instant, and the browser's clock starts from it. */
+export const SAMPLE_CLOCK = '2027-01-10T17:12:00Z';
+
+/** A second API is frozen at this instant, so that a flow can observe movement without waiting for it. */
+export const LATER_SAMPLE_CLOCK = '2027-01-10T17:14:00Z';
