@@ -1,0 +1,36 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createApiClient } from './src/api/api-client';
+import { App } from './src/app';
+import { createConnectivityService } from './src/platform/device/connectivity-service';
+import { DateTimePicker } from './src/platform/device/date-time-picker/date-time-picker';
+import { dialogService } from './src/platform/device/dialog-service';
+import { linkService } from './src/platform/device/link-service';
+import { localeService } from './src/platform/device/locale-service';
+import { MapView } from './src/platform/device/map/map-view';
+import { sharingService } from './src/platform/device/sharing-service';
+import { createSqliteService } from './src/platform/device/sqlite-service';
+
+function createDeviceApiClient(): ReturnType<typeof createApiClient> {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) {
+    throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+  }
+  return createApiClient(apiUrl);
+}
+
+const appProps = {
+  apiClient: createDeviceApiClient(),
+  platformServices: {
+    sqlite: createSqliteService(),
+    sharing: sharingService,
+    dialogs: dialogService,
+    links: linkService,
+    connectivity: createConnectivityService(),
+    locale: localeService,
+  },
+  platformComponents: { MapView, DateTimePicker },
+};
+
+registerRootComponent(() => createElement(App, appProps));

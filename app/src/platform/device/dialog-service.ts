@@ -1,0 +1,24 @@
+import { Alert } from 'react-native';
+
+import type { DialogService } from '../platform-services';
+
+export const dialogService: DialogService = {
+  requestConfirmation: ({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          {
+            text: confirmLabel,
+            style: isDestructive ? 'destructive' : 'default',
+            onPress: () => resolve(true),
+          },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+
+  showAlert: (title, message) => Alert.alert(title, message),
+};
