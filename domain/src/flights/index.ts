@@ -5,3 +5,4 @@ export * from './flight-number';
 export * from './flight-schemas';
 export * from './flight-search';
 export * from './flight-status';
+export * from './position-rules';

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import type { z } from 'zod';
+
+import { useDatabase } from '../database/database-hooks';
+import { getCachedResponse, saveCachedResponse } from '../database/response-cache-repository';
+import { useIsOffline } from './use-is-offline';
+
+/** Moving between two screens that show the same data does not request it twice. */
+const DEFAULT_STALE_TIME_MS = 10_000;
+
+interface ApiQueryOptions<Data> {
+  queryKey: readonly (string | number | undefined)[];
+  fetchData: () => Promise<Data>;
+  /** Keeps the last response in the database, and restores it, if still valid, before the first render. */
+  persistenceSchema?: z.ZodType<Data>;
+  /** Shown in a toast with Retry, once per outage. */
+  failureMessage?: string;
+  isEnabled?: boolean;
+  staleTimeMs?: number;
+  refreshIntervalMs?: number;
+  /** Replaces `refreshIntervalMs` after a failure, and disables the immediate retry. */
+  backoffIntervalMs?: number;
+}
+
+export interface ApiQuery<Data> {
+  /** The last good response. It remains while offline and after a failure. */
+  data: Data | undefined;
+  /** Whether the last completed request failed. */
+  hasFailed: boolean;
+  isOffline: boolean;
+  refresh: () => Promise<void>;
+}
+
+/** The one way that screens read the API. It requests and polls only while its screen is focused. */
+export function useApiQuery<Data>(options: ApiQueryOptions<Data>): ApiQuery<Data> {
+  const { queryKey, fetchData, persistenceSchema, refreshIntervalMs, backoffIntervalMs } = options;
+  const database = useDatabase();
+  const cacheKey = queryKey.join('/');
+
+  const query = useQuery({
+    queryKey,
+    queryFn: async () => {
+      const data = await fetchData();
+      if (persistenceSchema) saveCachedResponse(database, cacheKey, data);
+      return data;
+    },
+    initialData: () => persistenceSchema && getCachedResponse(database, cacheKey, persistenceSchema),
+    initialDataUpdatedAt: 0,
+    enabled: options.isEnabled ?? true,
+    subscribed: useIsFocused(),
+    staleTime: options.staleTimeMs ?? DEFAULT_STALE_TIME_MS,
+    refetchInterval: ({ state }) => (state.status === 'error' && backoffIntervalMs) || refreshIntervalMs,
+    ...(backoffIntervalMs !== undefined && { retry: false }),
+    meta: { failureMessage: options.failureMessage },
+  });
+
+  return {
+    data: query.data,
+    // Without data, TanStack Query resets `isError` while the next attempt runs.
+    hasFailed: query.isError || (query.data === undefined && query.errorUpdateCount > 0),
+    isOffline: useIsOffline(),
+    refresh: async () => {
+      // Offline, a refetch would wait for the connection and never settle.
+      if (onlineManager.isOnline()) await query.refetch();
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { HOME_AIRPORT } from '@airport/domain/airports';
+import { findBoardLeg, type FlightKey, type FlightLeg, createFlightId } from '@airport/domain/flights';
+import { useState } from 'react';
+
+import type { ApiQuery } from './use-api-query';
+import { useBoardQuery } from './use-board-query';
+import { useFlightLookupQuery } from './use-flight-lookup-query';
+
+export interface ObservedLeg {
+  leg: FlightLeg;
+  fetchedAt: string;
+}
+
+export interface FlightLegQuery extends ApiQuery<ObservedLeg> {
+  /** The feed answered without this leg. `data`, if present, is the last observation. */
+  isMissingFromFeed: boolean;
+}
+
+function selectNewest(observations: (ObservedLeg | undefined)[]): ObservedLeg | undefined {
+  return observations
+    .filter((observation) => observation !== undefined)
+    .sort((first, second) => Date.parse(second.fetchedAt) - Date.parse(first.fetchedAt))[0];
+}
+
+/** Reads one leg from the board, or through a lookup when the board does not list it. */
+export function useFlightLegQuery(
+  key: FlightKey,
+  { isEnabled = true }: { isEnabled?: boolean } = {},
+): FlightLegQuery {
+  const flightId = createFlightId(key);
+  const usesHomeAirport = [key.originCode, key.destinationCode].includes(HOME_AIRPORT.code);
+  const boardQuery = useBoardQuery({ isEnabled: isEnabled && usesHomeAirport });
+  const board = boardQuery.data;
+  const boardLeg = board && findBoardLeg(board.flights, key);
+
+  const isBoardPending = usesHomeAirport && !board && !boardQuery.hasFailed;
+  const lookupQuery = useFlightLookupQuery(key, { isEnabled: isEnabled && !boardLeg && !isBoardPending });
+  const lookup = lookupQuery.data;
+  const lookupLeg = lookup?.legs.find((leg) => leg.id === flightId);
+
+  const [lastObservation, setLastObservation] = useState<ObservedLeg>();
+  const observation = selectNewest([
+    boardLeg && { leg: boardLeg, fetchedAt: board.fetchedAt },
+    lookup && lookupLeg && { leg: lookupLeg, fetchedAt: lookup.fetchedAt },
+    lastObservation?.leg.id === flightId ? lastObservation : undefined,
+  ]);
+  if (observation?.fetchedAt !== lastObservation?.fetchedAt) setLastObservation(observation);
+
+  return {
+    ...(boardLeg ? boardQuery : lookupQuery),
+    data: observation,
+    isMissingFromFeed: !boardLeg && lookup !== undefined && !lookupLeg,
+  };
+}

@@ -1,0 +1,44 @@
+import { desc, eq, notInArray } from 'drizzle-orm';
+import type { z } from 'zod';
+
+import type { Database } from './open-database';
+import { cachedResponses } from './schema';
+
+const MAX_CACHED_RESPONSE_COUNT = 200;
+
+/** Returns undefined for a missing or corrupt entry, which the next successful request replaces. */
+export function getCachedResponse<Body>(
+  database: Database,
+  cacheKey: string,
+  schema: z.ZodType<Body>,
+): Body | undefined {
+  try {
+    const row = database.select().from(cachedResponses).where(eq(cachedResponses.cacheKey, cacheKey)).get();
+    return row && schema.parse(JSON.parse(row.body));
+  } catch (error) {
+    console.warn(`Cached response is unreadable (cacheKey=${cacheKey})`, error);
+    return undefined;
+  }
+}
+
+/** Never throws: a full disk must not hide a response that has just arrived. */
+export function saveCachedResponse(database: Database, cacheKey: string, body: unknown): void {
+  const fields = { body: JSON.stringify(body), storedAtMs: Date.now() };
+  const newestKeys = database
+    .select({ cacheKey: cachedResponses.cacheKey })
+    .from(cachedResponses)
+    .orderBy(desc(cachedResponses.storedAtMs))
+    .limit(MAX_CACHED_RESPONSE_COUNT);
+  try {
+    database.transaction((transaction) => {
+      transaction
+        .insert(cachedResponses)
+        .values({ cacheKey, ...fields })
+        .onConflictDoUpdate({ target: cachedResponses.cacheKey, set: fields })
+        .run();
+      transaction.delete(cachedResponses).where(notInArray(cachedResponses.cacheKey, newestKeys)).run();
+    });
+  } catch (error) {
+    console.warn(`Response could not be cached (cacheKey=${cacheKey})`, error);
+  }
+}

@@ -1,0 +1,87 @@
+import {
+  type FlightDirection,
+  isDataRecent,
+  searchFlights,
+  selectBoardFlights,
+} from '@airport/domain/flights';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
+import { type ReactElement, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { useBoardQuery } from '../../api/use-board-query';
+import { DataAgeNotice, isQueryCurrent } from '../../components/flights/data-age-notice';
+import { FlightsPlaceholder } from '../../components/flights/flights-placeholder';
+import { RefreshControl } from '../../components/refresh-control';
+import { screenStyles, ScrollScreen, TabScreen } from '../../components/screen';
+import { SearchField } from '../../components/search-field';
+import { SegmentedControl } from '../../components/segmented-control';
+import { useNowMs } from '../../hooks/use-now-ms';
+import type { ScreenProps } from '../../navigation/route-types';
+import { BoardEmptyState } from './board-empty-state';
+import { BoardList } from './board-list';
+import { UpdatedLabel } from './updated-label';
+
+const DIRECTION_OPTIONS = [
+  { value: 'arr', label: 'Arrivals', icon: PlaneLanding },
+  { value: 'dep', label: 'Departures', icon: PlaneTakeoff },
+] as const;
+
+export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactElement {
+  const direction = route.params?.direction === 'dep' ? 'dep' : 'arr';
+  const [searchText, setSearchText] = useState('');
+  const boardQuery = useBoardQuery();
+  const nowMs = useNowMs();
+  const board = boardQuery.data;
+  const flights = board ? searchFlights(selectBoardFlights(board, direction, nowMs), searchText) : [];
+  const isSearching = searchText.trim() !== '';
+
+  const openFlight = useCallback(
+    (flightId: string) => navigation.navigate('FlightDetail', { flightId }),
+    [navigation],
+  );
+
+  function changeDirection(newDirection: FlightDirection): void {
+    navigation.setParams({ direction: newDirection });
+  }
+
+  return (
+    <TabScreen
+      title="Flights"
+      accessory={
+        board &&
+        isQueryCurrent(boardQuery, nowMs) && <UpdatedLabel fetchedAt={board.fetchedAt} nowMs={nowMs} />
+      }
+    >
+      <View style={screenStyles.controls}>
+        <SegmentedControl options={DIRECTION_OPTIONS} value={direction} onChange={changeDirection} />
+        <SearchField placeholder="Flight number or city" value={searchText} onChangeText={setSearchText} />
+        <DataAgeNotice query={boardQuery} nowMs={nowMs} subject="flights" />
+      </View>
+      {board && flights.length > 0 ? (
+        <BoardList
+          key={`${direction}-${isSearching}`}
+          flights={flights}
+          statusContext={{ nowMs, isRecent: isDataRecent(board.fetchedAt, nowMs) }}
+          opensAtNow={!isSearching}
+          onOpenFlight={openFlight}
+          onRefresh={boardQuery.refresh}
+        />
+      ) : (
+        <ScrollScreen refreshControl={<RefreshControl onRefresh={boardQuery.refresh} />}>
+          {board ? (
+            <BoardEmptyState
+              board={board}
+              direction={direction}
+              searchText={searchText}
+              nowMs={nowMs}
+              onChangeDirection={changeDirection}
+            />
+          ) : (
+            <FlightsPlaceholder query={boardQuery} subject="flights" />
+          )}
+        </ScrollScreen>
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,120 @@
+import { type FlightLeg, formatFlightNumber, getAirlineCode, getLegProgress } from '@airport/domain/flights';
+import { formatClockTime, formatDate } from '@airport/domain/time';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/card';
+import { ClockTime } from '../../components/clock-time';
+import { AirlineBadge } from '../../components/flights/airline-badge';
+import {
+  formatDayOffset,
+  formatEndpointTimes,
+  getEndpointTimes,
+  type LegSide,
+} from '../../components/flights/endpoint-times';
+import type { FlightConclusion } from '../../components/flights/flight-conclusion';
+import { RouteProgress } from '../../components/flights/route-progress';
+import { Text } from '../../components/text';
+import { useSettings } from '../../database/use-settings';
+import { TONE_COLORS } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+
+function EndpointColumn({ leg, side }: { leg: FlightLeg; side: LegSide }): ReactElement {
+  const { use24h } = useSettings();
+  const { city } = leg[side];
+  const times = getEndpointTimes(leg, side);
+  const dayOffset = times && formatDayOffset(times.latest, leg.departureDate);
+  const isOrigin = side === 'origin';
+  return (
+    <View
+      accessible
+      aria-label={`${isOrigin ? 'From' : 'To'} ${city}, ${times ? formatEndpointTimes(times, use24h) : 'time not available'}`}
+      style={[styles.endpoint, !isOrigin && styles.destination]}
+    >
+      <Text variant="caption" color="textSecondary" align={isOrigin ? 'left' : 'right'}>
+        {times ? `${city} · ${times.zoneAbbreviation}` : city}
+      </Text>
+      {times ? (
+        <View style={styles.time}>
+          <ClockTime localDateTime={times.latest} variant="title" color={times.color} />
+          {dayOffset && (
+            <Text variant="label" color={times.color}>
+              {dayOffset}
+            </Text>
+          )}
+        </View>
+      ) : (
+        <Text color="textSecondary">Time not listed</Text>
+      )}
+      {times?.replacedSchedule && (
+        <Text variant="caption" color="textSecondary" style={styles.replacedTime}>
+          {formatClockTime(times.replacedSchedule, use24h)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface FlightSummaryCardProps {
+  leg: FlightLeg;
+  conclusion: FlightConclusion;
+  nowMs: number;
+}
+
+export function FlightSummaryCard({ leg, conclusion, nowMs }: FlightSummaryCardProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[conclusion.tone];
+  const codeshareText = leg.codeshares?.length
+    ? ` · also ${leg.codeshares.map(formatFlightNumber).join(', ')}`
+    : '';
+  return (
+    <Card style={styles.card}>
+      <View accessible style={[styles.conclusion, { backgroundColor: colors[background] }]}>
+        <Text variant="title" color={conclusion.tone === 'neutral' ? 'text' : foreground} role="heading">
+          {conclusion.headline}
+        </Text>
+        <Text weight="medium" color={foreground}>
+          {conclusion.detail}
+        </Text>
+      </View>
+      <View style={styles.body}>
+        <View style={styles.row}>
+          <AirlineBadge airlineCode={getAirlineCode(leg.number)} />
+          <View style={styles.airline}>
+            <Text variant="headline">{leg.airline}</Text>
+            <Text variant="caption" color="textSecondary">
+              {formatDate(leg.departureDate) + codeshareText}
+            </Text>
+          </View>
+        </View>
+        <View aria-hidden style={[styles.row, styles.route]}>
+          <Text variant="display">{leg.origin.airportCode || '—'}</Text>
+          <RouteProgress
+            progress={getLegProgress(leg, nowMs)}
+            isInactive={leg.status === 'cancelled' || leg.status === 'diverted'}
+          />
+          <Text variant="display">{leg.destination.airportCode || '—'}</Text>
+        </View>
+        <View style={styles.endpoints}>
+          <EndpointColumn leg={leg} side="origin" />
+          <EndpointColumn leg={leg} side="destination" />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  conclusion: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  body: { padding: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  airline: { flex: 1 },
+  route: { marginTop: spacing.md, marginBottom: spacing.xs },
+  endpoints: { flexDirection: 'row', gap: spacing.md },
+  endpoint: { flex: 1 },
+  destination: { alignItems: 'flex-end' },
+  time: { flexDirection: 'row', gap: 2 },
+  replacedTime: { textDecorationLine: 'line-through' },
+});

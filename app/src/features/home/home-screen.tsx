@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { screenStyles } from '../../components/screen';
+import { spacing } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { FeatureTiles } from './feature-tiles';
+import { HEADER_OVERLAP, HomeHeader } from './home-header';
+import { NextMovementsCard } from './next-movements-card';
+
+const OVERSCROLL_HEIGHT = 600;
+
+export function HomeScreen(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [isScrolled, setIsScrolled] = useState(false);
+  return (
+    <View style={screenStyles.fill}>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.lg)}
+      >
+        <View style={[styles.sky, styles.overscroll]} />
+        <HomeHeader />
+        <View style={[screenStyles.listContent, styles.content]}>
+          <NextMovementsCard />
+          <FeatureTiles />
+        </View>
+      </ScrollView>
+      {isScrolled && <View style={[styles.sky, { top: 0, height: insets.top }]} />}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  // Keeps the light status bar legible while the page is pulled down or scrolled under it.
+  sky: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.heroTop },
+  overscroll: { top: -OVERSCROLL_HEIGHT, height: OVERSCROLL_HEIGHT },
+  content: { gap: spacing.md, marginTop: -HEADER_OVERLAP },
+}));

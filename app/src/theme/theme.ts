@@ -1,0 +1,28 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { type Colors, darkColors, lightColors } from './colors';
+
+interface Theme {
+  colorScheme: 'light' | 'dark';
+  colors: Colors;
+}
+
+const LIGHT_THEME: Theme = { colorScheme: 'light', colors: lightColors };
+const DARK_THEME: Theme = { colorScheme: 'dark', colors: darkColors };
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+/** Builds a style sheet once per color scheme, and returns a hook that selects the current one. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(createStyles(lightColors)),
+    dark: StyleSheet.create(createStyles(darkColors)),
+  };
+  return function useStyles() {
+    return stylesByScheme[useTheme().colorScheme];
+  };
+}
