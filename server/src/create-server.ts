@@ -1,0 +1,41 @@
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { startDailyPruning } from './database/prune-database';
+import type { ServerDependencies } from './dependencies';
+import { handleError, handleUnknownRoute } from './http/handle-error';
+import { registerRateLimits } from './http/rate-limits';
+import { flightRoutes } from './routes/flight-routes';
+import { healthRoutes } from './routes/health-routes';
+import { positionRoutes } from './routes/position-routes';
+import { createServices } from './services/create-services';
+
+const ROUTE_PLUGINS = [flightRoutes, positionRoutes, healthRoutes];
+const MAX_REQUEST_BODY_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Assembles the server without listening. The caller owns the database connection. */
+export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { settings, clock } = dependencies;
+  const logger: FastifyBaseLogger = dependencies.logger;
+  const server = fastify({
+    loggerInstance: logger,
+    // A request log would record which address follows which flight.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: MAX_REQUEST_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
+
+  const createCaller = await registerRateLimits(server, settings);
+  const services = createServices(dependencies);
+  for (const routePlugin of ROUTE_PLUGINS) server.register(routePlugin, { services, clock, createCaller });
+
+  const stopPruning = await startDailyPruning(dependencies);
+  server.addHook('onClose', async () => stopPruning());
+  return server;
+}

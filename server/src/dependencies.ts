@@ -1,0 +1,24 @@
+import type { Clock } from './clock';
+import type { Database } from './database/connect-database';
+import type { Logger } from './logger';
+import type { Providers } from './providers/provider-types';
+
+export interface ServerSettings {
+  /** Whether `X-Forwarded-For` is trusted, or the comma-separated proxy addresses to trust it from. */
+  trustProxy: boolean | string;
+  rateLimitPerMinute: number;
+  cacheMissLimitPerMinute: number;
+  boardTtlMs: number;
+  /** How long a request waits for a refresh before it gets the last good value. */
+  refreshWaitMs?: number;
+  /** The shortest interval between position requests when a new callsign is waiting. */
+  positionBatchIntervalMs?: number;
+}
+
+export interface ServerDependencies {
+  database: Database;
+  providers: Providers;
+  settings: ServerSettings;
+  clock: Clock;
+  logger: Logger;
+}

@@ -1,0 +1,83 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Position } from '@airport/domain/flights';
+import { SECOND_MS } from '@airport/domain/time';
+
+import { type CacheEntry, type Caller, createInternalCaller } from '../cache/cache-types';
+import { UnavailableError } from '../errors';
+import type { BoardService } from './board-service';
+import {
+  createPositionSnapshotSource,
+  isPositionRetained,
+  POSITION_TTL_MS,
+  type PositionSnapshot,
+} from './position-snapshot';
+import type { ServiceContext } from './service-context';
+
+const DEFAULT_BATCH_INTERVAL_MS = 3 * SECOND_MS;
+/** The first batch that a callsign joins can have been sent before the callsign was recorded. */
+const MAX_BATCH_COUNT = 2;
+const SNAPSHOT_CALLER = createInternalCaller('general');
+
+type SnapshotEntry = CacheEntry<PositionSnapshot>;
+
+export interface PositionService {
+  /** The value is undefined only when the provider answered for `callsign` and no position is known. */
+  getPosition(callsign: string, caller: Caller): Promise<CacheEntry<Position | undefined>>;
+}
+
+export function createPositionService(context: ServiceContext, boardService: BoardService): PositionService {
+  const { cache, clock, settings } = context;
+  const batchIntervalMs = settings.positionBatchIntervalMs ?? DEFAULT_BATCH_INTERVAL_MS;
+  const { query, isRequested, recordRequest } = createPositionSnapshotSource(context, boardService);
+
+  function isExpired(entry: SnapshotEntry): boolean {
+    return entry.expiresAtMs <= clock.getNowMs();
+  }
+
+  /**
+   * Refreshes ahead of the TTL for a callsign that `entry` lacks. New callsigns wait for the batch interval and
+   * share one request. While the quota is being spread there is no early refresh.
+   */
+  async function readNextBatch(entry: SnapshotEntry, callsign: string): Promise<SnapshotEntry> {
+    const isQuotaSpread = entry.value.ttlMs > POSITION_TTL_MS;
+    const refreshAtMs = isQuotaSpread ? entry.expiresAtMs : entry.fetchedAtMs + batchIntervalMs;
+    const waitMs = refreshAtMs - clock.getNowMs();
+    if (waitMs > batchIntervalMs) return entry;
+    if (waitMs > 0) await sleep(waitMs);
+    // A batch that completed meanwhile ends this wait, so that refreshes stay one interval apart.
+    const isSufficient = (snapshot: PositionSnapshot): boolean =>
+      snapshot !== entry.value || snapshot.callsigns.includes(callsign);
+    return cache.read({ ...query, isSufficient }, SNAPSHOT_CALLER);
+  }
+
+  async function readSnapshot(callsign: string): Promise<SnapshotEntry> {
+    let entry = await cache.read(query, SNAPSHOT_CALLER);
+    for (let batchCount = 0; batchCount < MAX_BATCH_COUNT; batchCount += 1) {
+      if (entry.value.callsigns.includes(callsign) || isExpired(entry)) break;
+      const nextEntry = await readNextBatch(entry, callsign);
+      if (nextEntry === entry) break;
+      entry = nextEntry;
+    }
+    return entry;
+  }
+
+  async function getPosition(callsign: string, caller: Caller): Promise<CacheEntry<Position | undefined>> {
+    const isTracked = isRequested(callsign) || cache.peek(query)?.value.callsigns.includes(callsign);
+    if (!isTracked) await caller.countCacheMiss?.();
+    recordRequest(callsign);
+
+    const entry = await readSnapshot(callsign);
+    const position = entry.value.positions[callsign];
+    if (position && isPositionRetained(position, clock.getNowMs())) return { ...entry, value: position };
+    if (entry.value.callsigns.includes(callsign) && !isExpired(entry)) return { ...entry, value: undefined };
+
+    const retryAfterMs = isExpired(entry) ? undefined : entry.expiresAtMs - clock.getNowMs();
+    throw new UnavailableError(
+      `The provider has not answered for this callsign (callsign=${callsign})`,
+      retryAfterMs,
+    );
+  }
+
+  return { getPosition };
+}
