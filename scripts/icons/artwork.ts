@@ -44,7 +44,7 @@ export function drawClimbingAircraft(): string {
     <linearGradient id="contrail" gradientUnits="userSpaceOnUse" x1="325" y1="545" x2="25" y2="705">
       <stop stop-color="#fff" stop-opacity="0.7"/><stop offset="1" stop-color="#fff" stop-opacity="0"/>
     </linearGradient>
-    <filter id="shadow" x="-20%" y="-20%" width="140%" height="150%">
+    <filter id="shadow" color-interpolation-filters="sRGB" x="-20%" y="-20%" width="140%" height="150%">
       <feDropShadow dy="16" stdDeviation="16" flood-color="#04263F" flood-opacity="0.4"/>
     </filter>
     <path d="M311 555 Q185 654 15 698" fill="none" stroke="url(#contrail)" stroke-width="26" stroke-linecap="round"/>
