@@ -13,6 +13,14 @@ import { createServices } from './services/create-services';
 const ROUTE_PLUGINS = [flightRoutes, positionRoutes, healthRoutes];
 const MAX_REQUEST_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+
+/** Node closes idle connections only once, so one that was busy then would delay shutdown by its keep-alive. */
+function closeIdleConnectionsUntilClosed({ server: httpServer }: FastifyInstance): void {
+  if (!httpServer.listening) return;
+  const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
+  httpServer.once('close', () => clearInterval(timer));
+}
 
 /** Assembles the server without listening. The caller owns the database connection. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
@@ -36,6 +44,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   for (const routePlugin of ROUTE_PLUGINS) server.register(routePlugin, { services, clock, createCaller });
 
   const stopPruning = await startDailyPruning(dependencies);
+  server.addHook('preClose', async () => closeIdleConnectionsUntilClosed(server));
   server.addHook('onClose', async () => stopPruning());
   return server;
 }

@@ -32,12 +32,14 @@ export interface ProviderClient {
   parseRows<Row>(rows: unknown[], rowSchema: z.ZodType<Row>): Row[];
 }
 
-async function readText(response: Response): Promise<string> {
+async function readText(response: Response, path: string): Promise<string> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for await (const chunk of response.body ?? []) {
     byteCount += chunk.length;
-    if (byteCount > MAX_BODY_BYTES) throw new RangeError(`Response body exceeds ${MAX_BODY_BYTES} bytes`);
+    if (byteCount > MAX_BODY_BYTES) {
+      throw new ProviderError(`Response body exceeds ${MAX_BODY_BYTES} bytes (path=${path})`);
+    }
     chunks.push(chunk);
   }
   return Buffer.concat(chunks).toString('utf8');
@@ -72,7 +74,7 @@ export function createProviderClient(
         retryAfter: response.headers.get('retry-after') ?? undefined,
       });
     }
-    return response.status === 204 ? undefined : JSON.parse(await readText(response));
+    return response.status === 204 ? undefined : JSON.parse(await readText(response, path));
   }
 
   function convertError(error: unknown, path: string): ProviderError {

@@ -30,6 +30,7 @@ export function createPositionService(context: ServiceContext, boardService: Boa
   const { cache, clock, settings } = context;
   const batchIntervalMs = settings.positionBatchIntervalMs ?? DEFAULT_BATCH_INTERVAL_MS;
   const { query, isRequested, recordRequest } = createPositionSnapshotSource(context, boardService);
+  const pendingMissCounts = new Map<string, Promise<void>>();
 
   function isExpired(entry: SnapshotEntry): boolean {
     return entry.expiresAtMs <= clock.getNowMs();
@@ -62,9 +63,18 @@ export function createPositionService(context: ServiceContext, boardService: Boa
     return entry;
   }
 
+  /** Simultaneous requests from one address for one callsign count as one cache miss. */
+  function countNewCallsign(callsign: string, caller: Caller): Promise<void> | undefined {
+    const key = `${caller.id} ${callsign}`;
+    const pendingCount =
+      pendingMissCounts.get(key) ?? caller.countCacheMiss?.().finally(() => pendingMissCounts.delete(key));
+    if (pendingCount) pendingMissCounts.set(key, pendingCount);
+    return pendingCount;
+  }
+
   async function getPosition(callsign: string, caller: Caller): Promise<CacheEntry<Position | undefined>> {
     const isTracked = isRequested(callsign) || cache.peek(query)?.value.callsigns.includes(callsign);
-    if (!isTracked) await caller.countCacheMiss?.();
+    if (!isTracked) await countNewCallsign(callsign, caller);
     recordRequest(callsign);
 
     const entry = await readSnapshot(callsign);

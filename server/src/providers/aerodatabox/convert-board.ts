@@ -40,9 +40,8 @@ function findOperatingFlight(codeshare: Flight, operatingFlights: Flight[]): Fli
 
 /** Returns one flight per aircraft. A codeshare row contributes its number and nothing else. */
 export function convertBoardRows(rows: FlightRow[], direction: FlightDirection, nowMs: number): Flight[] {
-  const passengerRows = rows.filter((row) => !row.isCargo);
-  const operatingRows = passengerRows.filter((row) => row.codeshareStatus !== 'IsCodeshared');
-  const codeshareRows = passengerRows.filter((row) => row.codeshareStatus === 'IsCodeshared');
+  const operatingRows = rows.filter((row) => row.codeshareStatus !== 'IsCodeshared');
+  const codeshareRows = rows.filter((row) => row.codeshareStatus === 'IsCodeshared');
   const flights = convertRows(operatingRows, direction, nowMs);
 
   for (const codeshare of convertRows(codeshareRows, direction, nowMs)) {

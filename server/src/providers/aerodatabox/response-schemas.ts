@@ -48,7 +48,6 @@ export const flightRowSchema = z.object({
   number: z.string().transform(normalizeFlightNumber).pipe(z.string('Expected a flight number')),
   status: z.string(),
   codeshareStatus: textSchema,
-  isCargo: optionalField(z.boolean()),
   callSign: optionalField(
     z
       .string()
