@@ -1,4 +1,4 @@
-import { createSearchKey } from '../text';
+import { createIndexKey, createSearchKey } from '../text';
 import { getAirlineCode, parseFlightNumber } from './flight-number';
 import type { Flight } from './flight-schemas';
 
@@ -15,8 +15,8 @@ export function searchFlights(flights: Flight[], searchText: string): Flight[] {
   }
 
   function matchesName(flight: Flight): boolean {
-    const flightKey = createSearchKey(`${flight.otherCity} ${flight.otherCode} ${flight.airline}`);
-    return searchKey.split(' ').every((word) => ` ${flightKey}`.includes(` ${word}`));
+    const indexKey = createIndexKey([flight.otherCity, flight.otherCode, flight.airline]);
+    return searchKey.split(' ').every((word) => indexKey.includes(` ${word}`));
   }
 
   return flights.filter(

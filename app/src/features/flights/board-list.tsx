@@ -6,9 +6,9 @@ import { GroupedRow } from '../../components/card';
 import { FlightRow, getBoardStatusLabel } from '../../components/flights/flight-row';
 import type { StatusContext } from '../../components/flights/flight-status-label';
 import { RefreshControl } from '../../components/refresh-control';
-import { KEYBOARD_SCROLL_PROPS, screenStyles } from '../../components/screen';
+import { KEYBOARD_SCROLL_PROPS } from '../../components/screen';
 import { SectionHeader } from '../../components/section-header';
-import { spacing } from '../../theme/metrics';
+import { radii, SCREEN_MARGIN, spacing } from '../../theme/metrics';
 import { type BoardItem, createBoardItems } from './board-items';
 import { NowMarker } from './now-marker';
 
@@ -94,13 +94,19 @@ export function BoardList({
         hasUserScrolledRef.current = true;
       }}
       refreshControl={<RefreshControl onRefresh={onRefresh} />}
-      contentContainerStyle={screenStyles.listContent}
+      showsVerticalScrollIndicator={false}
+      style={[styles.list, pastItems.length > 0 && styles.roundedList]}
+      contentContainerStyle={styles.content}
       {...KEYBOARD_SCROLL_PROPS}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  list: { marginHorizontal: SCREEN_MARGIN },
+  // The list opens in the middle of the past flights' card, which would otherwise have a square top edge.
+  roundedList: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  content: { paddingBottom: spacing.xl },
   dayHeader: { paddingVertical: spacing.sm },
   firstDayHeader: { marginTop: -spacing.sm, paddingBottom: spacing.sm },
 });

@@ -30,7 +30,7 @@ export function FlightLookupScreen({ navigation, route }: ScreenProps<'FlightLoo
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const lookupQuery = useFlightLookupQuery({ flightNumber, departureDate });
   const lookup = lookupQuery.data;
-  const nearbyDates = [-1, 0, 1].map((dayCount) => addDays(todayDate, dayCount));
+  const nearbyDates = [0, 1].map((dayCount) => addDays(todayDate, dayCount));
   const isOtherDate = !nearbyDates.includes(departureDate);
 
   return (
@@ -39,12 +39,6 @@ export function FlightLookupScreen({ navigation, route }: ScreenProps<'FlightLoo
         {formatFlightNumber(flightNumber)}
       </Text>
       <ChipRow>
-        <Chip
-          icon={Calendar}
-          label={isOtherDate ? formatDate(departureDate, 'monthDay') : 'Date'}
-          isSelected={isOtherDate}
-          onPress={() => setIsPickerOpen(true)}
-        />
         {nearbyDates.map((date) => (
           <Chip
             key={date}
@@ -53,6 +47,12 @@ export function FlightLookupScreen({ navigation, route }: ScreenProps<'FlightLoo
             onPress={() => setDepartureDate(date)}
           />
         ))}
+        <Chip
+          icon={Calendar}
+          label={isOtherDate ? formatDate(departureDate, 'monthDay') : 'Other date'}
+          isSelected={isOtherDate}
+          onPress={() => setIsPickerOpen(true)}
+        />
       </ChipRow>
       {!lookup && <FlightsPlaceholder query={lookupQuery} subject="this flight" />}
       {lookup?.legs.length === 0 && (

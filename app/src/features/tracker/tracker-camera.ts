@@ -10,7 +10,7 @@ const MAX_ZOOM = 11;
 /** At the equator, with MapLibre's 512-point tiles. */
 const METERS_PER_POINT_AT_ZOOM_0 = 78_272;
 /** The nearer airport is kept within this many points of the aircraft, which fits the narrowest phone. */
-const AIRPORT_RADIUS = 150;
+const AIRPORT_RADIUS = 140;
 
 /** Centers on the aircraft, zoomed to keep the nearer airport in view; without a position, on the airport. */
 export function getTrackerCamera(leg: FlightLeg, position: Position | undefined): MapCamera {

@@ -21,6 +21,7 @@ import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { useSettings } from '../../database/use-settings';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { useOpenUrl } from '../../platform/use-open-url';
 import { spacing } from '../../theme/metrics';
 import { PositionReadings } from './position-readings';
@@ -33,14 +34,17 @@ function getProgress(leg: FlightLeg, position: Position | undefined, nowMs: numb
   return flownDistanceM / (flownDistanceM + getDistanceM(position, destination.coordinates) || 1);
 }
 
-function formatArrivalCaption(leg: FlightLeg, { nowMs, isRecent }: StatusContext): string {
-  if (leg.status === 'landed') return 'landed';
+function formatArrivalCaption(
+  leg: FlightLeg,
+  zoneAbbreviation: string,
+  { nowMs, isRecent }: StatusContext,
+): string {
+  if (leg.status === 'landed') return `landed · ${zoneAbbreviation}`;
   if (leg.status === 'cancelled' || leg.status === 'diverted' || isArrivalTimeOutdated(leg))
     return 'scheduled';
   const minutesLeft = getMinutesUntil(leg, 'destination', nowMs) ?? 0;
-  return leg.status === 'departed' && isRecent && minutesLeft > 0
-    ? `in ${formatDuration(minutesLeft)}`
-    : 'arrival';
+  const hasCountdown = leg.status === 'departed' && isRecent && minutesLeft > 0;
+  return hasCountdown ? `in ${formatDuration(minutesLeft)}` : `arrival · ${zoneAbbreviation}`;
 }
 
 interface TrackerPanelProps {
@@ -51,6 +55,7 @@ interface TrackerPanelProps {
 
 export function TrackerPanel({ leg, tracking, statusContext }: TrackerPanelProps): ReactElement {
   const { useMetricUnits } = useSettings();
+  const { isNarrow } = useCompactLayout();
   const openUrl = useOpenUrl();
   const { origin, destination } = leg;
   const position = tracking.kind === 'located' ? tracking.position : undefined;
@@ -63,7 +68,7 @@ export function TrackerPanel({ leg, tracking, statusContext }: TrackerPanelProps
   return (
     <>
       <View accessible style={styles.row}>
-        <AirlineBadge airlineCode={getAirlineCode(leg.number)} />
+        {!isNarrow && <AirlineBadge airlineCode={getAirlineCode(leg.number)} />}
         <View style={styles.title}>
           <Text variant="headline">{formatFlightTitle(leg)}</Text>
           <Text variant="caption" color="textSecondary">
@@ -73,10 +78,9 @@ export function TrackerPanel({ leg, tracking, statusContext }: TrackerPanelProps
         {arrivalTimes && (
           <View style={styles.arrival}>
             <ClockTime localDateTime={arrivalTimes.latest} variant="title" color={arrivalTimes.color} />
-            <Text
-              variant="caption"
-              color="textSecondary"
-            >{`${formatArrivalCaption(leg, statusContext)} · ${arrivalTimes.zoneAbbreviation}`}</Text>
+            <Text variant="caption" color="textSecondary">
+              {formatArrivalCaption(leg, arrivalTimes.zoneAbbreviation, statusContext)}
+            </Text>
           </View>
         )}
       </View>
