@@ -3,12 +3,16 @@ import { createElement } from 'react';
 
 import { createApiClient } from './src/api/api-client';
 import { App } from './src/app';
+import { AdBanner } from './src/platform/device/ads/ad-banner';
+import { adConsentService } from './src/platform/device/ads/ad-consent';
 import { createConnectivityService } from './src/platform/device/connectivity-service';
 import { DateTimePicker } from './src/platform/device/date-time-picker/date-time-picker';
 import { dialogService } from './src/platform/device/dialog-service';
 import { linkService } from './src/platform/device/link-service';
 import { localeService } from './src/platform/device/locale-service';
+import { locationService } from './src/platform/device/location-service';
 import { MapView } from './src/platform/device/map/map-view';
+import { createNotificationService } from './src/platform/device/notification-service';
 import { sharingService } from './src/platform/device/sharing-service';
 import { createSqliteService } from './src/platform/device/sqlite-service';
 
@@ -29,8 +33,11 @@ const appProps = {
     links: linkService,
     connectivity: createConnectivityService(),
     locale: localeService,
+    location: locationService,
+    notifications: createNotificationService(),
+    adConsent: adConsentService,
   },
-  platformComponents: { MapView, DateTimePicker },
+  platformComponents: { MapView, DateTimePicker, AdBanner },
 };
 
 registerRootComponent(() => createElement(App, appProps));

@@ -45,3 +45,16 @@ jest.mock('expo-crypto', () => {
     randomUUID: () => webcrypto.randomUUID(),
   };
 });
+
+// React Native's mock never reports a dismissal, which iOS does once the modal has closed.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect } = jest.requireActual<typeof import('react')>('react');
+  function Modal(props: import('react-native').ModalProps) {
+    const { visible = true, onDismiss } = props;
+    useEffect(() => {
+      if (!visible) onDismiss?.();
+    }, [visible, onDismiss]);
+    return visible ? createElement('Modal', { ...props, accessibilityViewIsModal: true }) : null;
+  }
+  return { __esModule: true, default: Modal };
+});

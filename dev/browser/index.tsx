@@ -5,6 +5,7 @@ import { createApiClient } from '@airport/app/src/api/api-client';
 import { App } from '@airport/app/src/app';
 import { registerRootComponent } from 'expo';
 
+import { AdBanner, adConsentService } from './ad-banner';
 import { MapView } from './map/map-view';
 import { DateTimePicker } from './overlays/date-time-picker';
 import { isWideWindow, PhoneFrame } from './phone-frame';
@@ -12,6 +13,8 @@ import { connectivityService } from './services/connectivity-service';
 import { dialogService } from './services/dialog-service';
 import { linkService } from './services/link-service';
 import { localeService } from './services/locale-service';
+import { locationService } from './services/location-service';
+import { notificationService } from './services/notification-service';
 import { sharingService } from './services/sharing-service';
 import { createSqliteService } from './services/sqlite-service';
 
@@ -28,8 +31,11 @@ async function startPreview(): Promise<void> {
     links: linkService,
     connectivity: connectivityService,
     locale: localeService,
+    location: locationService,
+    notifications: notificationService,
+    adConsent: adConsentService,
   };
-  const platformComponents = { MapView, DateTimePicker };
+  const platformComponents = { MapView, DateTimePicker, AdBanner };
 
   registerRootComponent(() => (
     <App apiClient={apiClient} platformServices={platformServices} platformComponents={platformComponents} />

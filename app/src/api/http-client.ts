@@ -17,13 +17,13 @@ interface ApiRequest<Body> {
 
 export type SendRequest = <Body>(request: ApiRequest<Body>) => Promise<Body>;
 
-function createQueryString(query: ApiRequest<unknown>['query'] = {}): string {
+export function createUrl(baseUrl: string, path: string, query: ApiRequest<unknown>['query'] = {}): string {
   const parameters = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) {
     if (value !== undefined) parameters.append(name, String(value));
   }
   const queryString = parameters.toString();
-  return queryString && `?${queryString}`;
+  return `${baseUrl.replace(/\/+$/, '')}${path}${queryString && `?${queryString}`}`;
 }
 
 function getErrorKind(status: number): ApiErrorKind {
@@ -56,7 +56,7 @@ export function createHttpClient(baseUrl: string): SendRequest {
     let response: Response;
     let text: string;
     try {
-      response = await fetch(`${baseUrl.replace(/\/+$/, '')}${path}${createQueryString(query)}`, {
+      response = await fetch(createUrl(baseUrl, path, query), {
         method,
         headers: body && { 'content-type': 'application/json' },
         body: body && JSON.stringify(body),

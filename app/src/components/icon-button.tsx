@@ -14,6 +14,7 @@ interface IconButtonProps {
   /** `floating` is for use over a map or an illustration. */
   variant?: 'plain' | 'soft' | 'floating';
   color?: ColorName;
+  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -22,10 +23,16 @@ export function IconButton({
   onPress,
   variant = 'plain',
   color = 'accent',
+  isDisabled,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={[styles.button, styles[variant]]}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.button, styles[variant]]}
+    >
       <Icon icon={icon} color={color} size={variant === 'soft' ? 20 : 22} />
     </Touchable>
   );

@@ -7,6 +7,7 @@ export const settingsSchema = z.object({
   homeCurrency: z.string().regex(/^[A-Z]{3}$/),
   use24h: z.boolean(),
   useMetricUnits: z.boolean(),
+  areRemindersEnabled: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -18,6 +18,7 @@ export function SettingsProvider({ children }: PropsWithChildren): ReactElement 
       homeCurrency: deviceLocale.currencyCode ?? 'USD',
       use24h: deviceLocale.uses24hClock,
       useMetricUnits: deviceLocale.usesMetricUnits,
+      areRemindersEnabled: true,
       ...storedSettings,
     }),
     [deviceLocale, storedSettings],

@@ -1,9 +1,9 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
-import type { RootStackParams } from './route-types';
+import type { RouteParams } from './route-types';
 
 /** `sttairport://flights/AA943-MIA-STT-2027-01-10` opens that flight, with the board behind it. */
-export const DEEP_LINKS: LinkingOptions<RootStackParams> = {
+export const DEEP_LINKS: LinkingOptions<RouteParams> = {
   prefixes: ['sttairport://'],
   config: {
     initialRouteName: 'Tabs',

@@ -1,15 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
-import { TrackerScreen } from '../features/tracker/tracker-screen';
 import { useTheme } from '../theme/theme';
 import { DEEP_LINKS } from './deep-links';
-import type { RootStackParams } from './route-types';
-import { renderScreenLayout, useStackOptions } from './screen-options';
+import { renderScreens, Stack } from './render-screens';
 import { Tabs } from './tabs';
-
-const Stack = createNativeStackNavigator<RootStackParams>();
+import { useStackOptions } from './use-stack-options';
 
 export function RootNavigator(): ReactElement {
   const { colors, colorScheme } = useTheme();
@@ -24,9 +20,10 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme} linking={DEEP_LINKS}>
-      <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-        <Stack.Screen name="Tracker" component={TrackerScreen} options={{ headerShown: false }} />
+        {renderScreens('fullScreen')}
+        {renderScreens('modal')}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,32 +1,30 @@
-import type { FlightDirection } from '@airport/domain/flights';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-/** Every tab has a stack with all of these screens, so Back always returns to where the user came from. */
-export type TabStackParams = {
-  Home: undefined;
-  Board: { direction?: FlightDirection } | undefined;
-  FlightDetail: { flightId: string };
-  FlightLookup: { flightNumber: string; resultScreen: 'FlightDetail' | 'Tracker' };
-  TrackerList: undefined;
-  Trips: undefined;
-  Tools: undefined;
-  Explore: undefined;
-};
+import type { DealRouteParams } from './routes/deal-routes';
+import type { FlightRouteParams } from './routes/flight-routes';
+import type { GuideRouteParams } from './routes/guide-routes';
+import type { ListRouteParams } from './routes/list-routes';
+import type { ToolRouteParams } from './routes/tool-routes';
+import type { TripRouteParams } from './routes/trip-routes';
+
+export type ScreenParams = FlightRouteParams &
+  TripRouteParams &
+  DealRouteParams &
+  GuideRouteParams &
+  ListRouteParams &
+  ToolRouteParams;
 
 export type TabParams = Record<
   'HomeTab' | 'FlightsTab' | 'TripsTab' | 'ToolsTab' | 'ExploreTab',
-  NavigatorScreenParams<TabStackParams> | undefined
+  NavigatorScreenParams<ScreenParams> | undefined
 >;
 
-/** Screens that cover the tab bar. */
-export type RootStackParams = {
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Tracker: { flightId: string };
-};
-
-/** A navigation action bubbles up, so a screen in a tab can open any of these by name. */
-type RouteParams = TabStackParams & TabParams & RootStackParams;
+/**
+ * A navigation action bubbles up, so a screen in a tab can open any of these by name. A screen that covers the tab
+ * bar reaches a tab's screen through `useOpenInCurrentTab`.
+ */
+export type RouteParams = ScreenParams & TabParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
 

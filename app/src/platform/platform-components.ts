@@ -55,7 +55,13 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export interface AdBannerProps {
+  /** An ad is ready to be seen. Never called without consent or when loading fails. */
+  onLoad: () => void;
+}
+
 export interface PlatformComponents {
+  AdBanner: ComponentType<AdBannerProps>;
   MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@airport/domain/geography';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 export interface SqliteService {
@@ -66,6 +67,47 @@ export interface LocaleService {
   getDeviceLocale(): DeviceLocale;
 }
 
+/** `undetermined` means that the system prompt can be shown; after `denied` only the system settings can grant it. */
+export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
+
+export interface PermissionService {
+  /** Never prompts. */
+  getPermission(): Promise<PermissionStatus>;
+  /** Resolves to whether the user granted it. */
+  requestPermission(): Promise<boolean>;
+}
+
+export interface LocationService extends PermissionService {
+  /** Rejects when location services are off or there is no fix. */
+  getCoordinates(): Promise<Coordinates>;
+}
+
+export interface Reminder {
+  id: string;
+  title: string;
+  body: string;
+  triggerAtMs: number;
+  /** The flight that a tap opens. */
+  flightId: string;
+}
+
+export interface NotificationService extends PermissionService {
+  /** Needs the permission and a connection. */
+  getPushToken(): Promise<string>;
+  /** Returns the unsubscribe function, like `subscribeToTaps`. */
+  subscribeToPushTokenChanges(listener: () => void): () => void;
+  /** Makes `reminders` the only notifications that are scheduled on the phone. */
+  replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Reports each tap on a notification once, including the tap that launched the app. */
+  subscribeToTaps(listener: (flightId: string) => void): () => void;
+}
+
+export interface AdConsentService {
+  /** Whether the user's region requires a way to change the ad consent. */
+  arePrivacyOptionsRequired(): Promise<boolean>;
+  showPrivacyOptions(): Promise<void>;
+}
+
 export interface PlatformServices {
   sqlite: SqliteService;
   sharing: SharingService;
@@ -73,4 +115,7 @@ export interface PlatformServices {
   links: LinkService;
   connectivity: ConnectivityService;
   locale: LocaleService;
+  location: LocationService;
+  notifications: NotificationService;
+  adConsent: AdConsentService;
 }

@@ -13,6 +13,16 @@ const ST_THOMAS_LOCALE: DeviceLocale = {
   decimalSeparator: '.',
 };
 
+/** A permission that has not been requested yet, and that the user grants when asked. */
+function createFakePermission() {
+  const getPermission = jest.fn().mockResolvedValue('undetermined');
+  const requestPermission = jest.fn(async () => {
+    getPermission.mockResolvedValue('granted');
+    return true;
+  });
+  return { getPermission, requestPermission };
+}
+
 interface FakeDeviceOptions {
   isOnline?: boolean;
   locale?: Partial<DeviceLocale>;
@@ -40,6 +50,21 @@ export async function createFakeDevice({ isOnline = true, locale, databaseBytes 
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
     locale: { getDeviceLocale: jest.fn(() => ({ ...ST_THOMAS_LOCALE, ...locale })) },
+    location: {
+      ...createFakePermission(),
+      getCoordinates: jest.fn().mockResolvedValue({ lat: 18.3419, lon: -64.9307 }),
+    },
+    notifications: {
+      ...createFakePermission(),
+      getPushToken: jest.fn().mockResolvedValue('ExponentPushToken[test]'),
+      replaceReminders: jest.fn().mockResolvedValue(undefined),
+      subscribeToPushTokenChanges: jest.fn((_listener: () => void) => () => {}),
+      subscribeToTaps: jest.fn((_listener: (flightId: string) => void) => () => {}),
+    },
+    adConsent: {
+      arePrivacyOptionsRequired: jest.fn().mockResolvedValue(false),
+      showPrivacyOptions: jest.fn().mockResolvedValue(undefined),
+    },
     connectivity: {
       subscribe(listener: (isOnline: boolean) => void) {
         connectivityListeners.add(listener);

@@ -1,7 +1,11 @@
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { DateTimePickerProps, MapViewProps } from '../../src/platform/platform-components';
+import type {
+  AdBannerProps,
+  DateTimePickerProps,
+  MapViewProps,
+} from '../../src/platform/platform-components';
 
 /** Exposes its props on the element with testID "map", and renders the markers. It never loads. */
 export function HangingMapView(props: MapViewProps) {
@@ -26,4 +30,13 @@ function FakeDateTimePicker(props: DateTimePickerProps) {
   return <View testID="date-time-picker" {...props} />;
 }
 
-export const FAKE_PLATFORM_COMPONENTS = { MapView: FakeMapView, DateTimePicker: FakeDateTimePicker };
+/** Stays unloaded until a test fires its "load" event. */
+function FakeAdBanner(props: AdBannerProps) {
+  return <View testID="ad-banner" {...props} />;
+}
+
+export const FAKE_PLATFORM_COMPONENTS = {
+  AdBanner: FakeAdBanner,
+  MapView: FakeMapView,
+  DateTimePicker: FakeDateTimePicker,
+};

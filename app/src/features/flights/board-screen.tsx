@@ -10,6 +10,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { useBoardQuery } from '../../api/use-board-query';
+import { AdSlot } from '../../components/ad-slot';
 import { DataAgeNotice, isQueryCurrent } from '../../components/flights/data-age-notice';
 import { FlightsPlaceholder } from '../../components/flights/flights-placeholder';
 import { RefreshControl } from '../../components/refresh-control';
@@ -82,6 +83,7 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
           )}
         </ScrollScreen>
       )}
+      <AdSlot />
     </TabScreen>
   );
 }

@@ -1,8 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import Coins from 'lucide-react-native/icons/coins';
+import Compass from 'lucide-react-native/icons/compass';
+import FastForward from 'lucide-react-native/icons/fast-forward';
+import Globe from 'lucide-react-native/icons/globe';
+import Info from 'lucide-react-native/icons/info';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Luggage from 'lucide-react-native/icons/luggage';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import Radar from 'lucide-react-native/icons/radar';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -32,6 +41,45 @@ function useFeatureTiles(): FeatureTile[] {
     { label: 'Arrivals', icon: PlaneLanding, tone: 'accent', openFeature: () => openBoard('arr') },
     { label: 'Departures', icon: PlaneTakeoff, tone: 'accent', openFeature: () => openBoard('dep') },
     { label: 'Tracker', icon: Radar, tone: 'accent', openFeature: () => navigation.navigate('TrackerList') },
+    { label: 'Airport', icon: Info, tone: 'accent', openFeature: () => navigation.navigate('Airport') },
+    { label: 'Deals', icon: Tag, tone: 'info', openFeature: () => navigation.navigate('Deals') },
+    {
+      label: 'Next flight',
+      icon: FastForward,
+      tone: 'info',
+      openFeature: () => navigation.navigate('NextFlight'),
+    },
+    {
+      label: 'My Trips',
+      icon: Luggage,
+      tone: 'info',
+      openFeature: () => navigation.navigate('TripsTab', { screen: 'Trips', pop: true }),
+    },
+    {
+      label: 'Packing',
+      icon: ListChecks,
+      tone: 'info',
+      openFeature: () => navigation.navigate('PackingLists'),
+    },
+    {
+      label: 'Explore',
+      icon: Compass,
+      tone: 'success',
+      openFeature: () => navigation.navigate('ExploreTab', { screen: 'Explore', pop: true }),
+    },
+    { label: 'Currency', icon: Coins, tone: 'success', openFeature: () => navigation.navigate('Currency') },
+    {
+      label: 'World clock',
+      icon: Globe,
+      tone: 'success',
+      openFeature: () => navigation.navigate('WorldClock'),
+    },
+    {
+      label: 'Emergency',
+      icon: PhoneCall,
+      tone: 'danger',
+      openFeature: () => navigation.navigate('Emergency'),
+    },
   ];
 }
 

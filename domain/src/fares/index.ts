@@ -1,0 +1,2 @@
+export * from './fare-schemas';
+export * from './fare-search';
