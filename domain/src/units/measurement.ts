@@ -29,6 +29,11 @@ export function convertDistance(distanceM: number, useMetricUnits: boolean): Mea
   return { amount: formatAmount(distance, distance < 10 ? 1 : 0), unit: useMetricUnits ? 'km' : 'mi' };
 }
 
+/** Returns "84°F" or "29°C". */
+export function formatTemperature(temperatureC: number, useMetricUnits: boolean): string {
+  return useMetricUnits ? `${Math.round(temperatureC)}°C` : `${Math.round(temperatureC * 1.8 + 32)}°F`;
+}
+
 export function formatMeasurement({ amount, unit }: Measurement): string {
   return `${amount} ${unit}`;
 }
