@@ -5,14 +5,26 @@ import { type ApiQuery, useApiQuery } from './use-api-query';
 
 export const FLIGHT_REFRESH_INTERVAL_MS = 60_000;
 
-export function useBoardQuery({ isEnabled }: { isEnabled?: boolean } = {}): ApiQuery<Board> {
+export interface FlightQueryOptions {
+  isEnabled?: boolean;
+  /** A failure shows no toast. Defaults to false. */
+  isSilent?: boolean;
+  /** When false, the data is requested only on focus and on reconnect. Defaults to true. */
+  isPolling?: boolean;
+}
+
+export function useBoardQuery({
+  isEnabled,
+  isSilent,
+  isPolling = true,
+}: FlightQueryOptions = {}): ApiQuery<Board> {
   const { flights } = useApiClient();
   return useApiQuery({
     queryKey: ['board'],
     fetchData: () => flights.getBoard(),
     persistenceSchema: boardSchema,
-    failureMessage: 'Couldn’t update flights',
-    refreshIntervalMs: FLIGHT_REFRESH_INTERVAL_MS,
+    failureMessage: isSilent ? undefined : 'Couldn’t update flights',
+    refreshIntervalMs: isPolling ? FLIGHT_REFRESH_INTERVAL_MS : undefined,
     isEnabled,
   });
 }

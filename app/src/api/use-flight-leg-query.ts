@@ -3,7 +3,7 @@ import { findBoardLeg, type FlightKey, type FlightLeg, createFlightId } from '@a
 import { useState } from 'react';
 
 import type { ApiQuery } from './use-api-query';
-import { useBoardQuery } from './use-board-query';
+import { type FlightQueryOptions, useBoardQuery } from './use-board-query';
 import { useFlightLookupQuery } from './use-flight-lookup-query';
 
 export interface ObservedLeg {
@@ -25,16 +25,19 @@ function selectNewest(observations: (ObservedLeg | undefined)[]): ObservedLeg | 
 /** Reads one leg from the board, or through a lookup when the board does not list it. */
 export function useFlightLegQuery(
   key: FlightKey,
-  { isEnabled = true }: { isEnabled?: boolean } = {},
+  { isEnabled = true, ...options }: FlightQueryOptions = {},
 ): FlightLegQuery {
   const flightId = createFlightId(key);
   const usesHomeAirport = [key.originCode, key.destinationCode].includes(HOME_AIRPORT.code);
-  const boardQuery = useBoardQuery({ isEnabled: isEnabled && usesHomeAirport });
+  const boardQuery = useBoardQuery({ ...options, isEnabled: isEnabled && usesHomeAirport });
   const board = boardQuery.data;
   const boardLeg = board && findBoardLeg(board.flights, key);
 
   const isBoardPending = usesHomeAirport && !board && !boardQuery.hasFailed;
-  const lookupQuery = useFlightLookupQuery(key, { isEnabled: isEnabled && !boardLeg && !isBoardPending });
+  const lookupQuery = useFlightLookupQuery(key, {
+    ...options,
+    isEnabled: isEnabled && !boardLeg && !isBoardPending,
+  });
   const lookup = lookupQuery.data;
   const lookupLeg = lookup?.legs.find((leg) => leg.id === flightId);
 

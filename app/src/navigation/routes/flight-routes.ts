@@ -23,5 +23,10 @@ export const FLIGHT_ROUTES: RouteTable<FlightRouteParams> = {
   FlightDetail: { component: FlightDetailScreen, level: 'tab', options: { title: 'Flight' } },
   FlightLookup: { component: FlightLookupScreen, level: 'tab', options: { title: 'Find a flight' } },
   TrackerList: { component: TrackerListScreen, level: 'tab', options: { title: 'Tracker' } },
-  Tracker: { component: TrackerScreen, level: 'fullScreen', options: { headerShown: false } },
+  // The content-wide back swipe of iOS would intercept the map's pan gesture.
+  Tracker: {
+    component: TrackerScreen,
+    level: 'fullScreen',
+    options: { headerShown: false, fullScreenGestureEnabled: false },
+  },
 };
