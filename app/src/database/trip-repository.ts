@@ -1,0 +1,138 @@
+import {
+  coversDate,
+  createDateRange,
+  DEFAULT_AIRPORT_TRAVEL_MINUTES,
+  type FlightSegment,
+  type ItemDetails,
+  type Trip,
+  type TripItem,
+  type TripWithItems,
+} from '@airport/domain/trips';
+import type { FlightKey } from '@airport/domain/flights';
+import { asc, eq, like } from 'drizzle-orm';
+
+import { createId } from './create-id';
+import type { Database } from './open-database';
+import { carRentals, flightSegments, hotelStays, trips } from './schema';
+
+const ITEM_TABLES = { flight: flightSegments, hotel: hotelStays, car: carRentals };
+
+type TripDetails = Pick<Trip, 'name' | 'startDate' | 'endDate'>;
+
+/** Runs four queries for any number of trips. Without `tripId`, it reads them all. */
+function selectTrips(database: Database, tripId?: string): TripWithItems[] {
+  function selectItems<Table extends (typeof ITEM_TABLES)[TripItem['kind']]>(table: Table) {
+    return database
+      .select()
+      .from(table)
+      .where(tripId === undefined ? undefined : eq(table.tripId, tripId))
+      .orderBy(asc(table.id));
+  }
+
+  const tripRows = database
+    .select()
+    .from(trips)
+    .where(tripId === undefined ? undefined : eq(trips.id, tripId))
+    .orderBy(asc(trips.startDate), asc(trips.createdAt))
+    .all();
+  const tripsById = new Map<string, TripWithItems>(
+    tripRows.map((trip) => [trip.id, { ...trip, flights: [], hotels: [], cars: [] }]),
+  );
+  for (const flight of selectItems(flightSegments).all()) tripsById.get(flight.tripId)?.flights.push(flight);
+  for (const hotel of selectItems(hotelStays).all()) tripsById.get(hotel.tripId)?.hotels.push(hotel);
+  for (const car of selectItems(carRentals).all()) tripsById.get(car.tripId)?.cars.push(car);
+  return [...tripsById.values()];
+}
+
+/** Returns every trip by start date. Items are not in time order; see `sortByDeparture` and `createTimeline`. */
+export function listTrips(database: Database): TripWithItems[] {
+  return selectTrips(database);
+}
+
+export function findTrip(database: Database, tripId: string): TripWithItems | null {
+  return selectTrips(database, tripId)[0] ?? null;
+}
+
+/** Creates the trip, or updates its name and dates. */
+export function saveTrip(
+  database: Database,
+  tripId: string,
+  { name, startDate, endDate }: TripDetails,
+): void {
+  database
+    .insert(trips)
+    .values({
+      id: tripId,
+      name,
+      startDate,
+      endDate,
+      createdAt: new Date().toISOString(),
+      airportTravelMinutes: DEFAULT_AIRPORT_TRAVEL_MINUTES,
+    })
+    .onConflictDoUpdate({ target: trips.id, set: { name, startDate, endDate } })
+    .run();
+}
+
+/** Widens the trip until it covers every one of `dates`. */
+export function extendTrip(database: Database, trip: Trip, dates: string[]): void {
+  saveTrip(database, trip.id, {
+    name: trip.name,
+    ...createDateRange(trip.startDate, trip.endDate, ...dates),
+  });
+}
+
+/** Foreign keys delete the trip's items and unlink its packing lists. */
+export function deleteTrip(database: Database, tripId: string): void {
+  database.delete(trips).where(eq(trips.id, tripId)).run();
+}
+
+/** Inserts the item, or replaces the one with its id. */
+export function saveTripItem(database: Database, { kind, record }: TripItem): void {
+  const table = ITEM_TABLES[kind];
+  database.insert(table).values(record).onConflictDoUpdate({ target: table.id, set: record }).run();
+}
+
+export function deleteTripItem(database: Database, { kind, record }: TripItem): void {
+  const table = ITEM_TABLES[kind];
+  database.delete(table).where(eq(table.id, record.id)).run();
+}
+
+/** Finds the leg in any trip, under its own number or one of `codeshares`. */
+export function findSavedFlight(
+  database: Database,
+  key: FlightKey,
+  codeshares: string[] = [],
+): FlightSegment | null {
+  const flightNumbers = [key.flightNumber, ...codeshares];
+  const savedFlight = database
+    .select()
+    .from(flightSegments)
+    .where(like(flightSegments.depart, `${key.departureDate}T%`))
+    .all()
+    .find(
+      ({ number, from, to }) =>
+        flightNumbers.includes(number) &&
+        // The feed leaves the code of an airport that it does not know empty.
+        [from, ''].includes(key.originCode) &&
+        [to, ''].includes(key.destinationCode),
+    );
+  return savedFlight ?? null;
+}
+
+/** Returns the id of a trip that covers the flight's departure or arrival date, after creating one if there is none. */
+export function findOrCreateTrip(database: Database, flight: ItemDetails<FlightSegment>): string {
+  const departureDate = flight.depart.slice(0, 10);
+  const arrivalDate = flight.arrive.slice(0, 10);
+  const tripRows = database.select().from(trips).orderBy(asc(trips.startDate)).all();
+  const coveringTrip =
+    tripRows.find((trip) => coversDate(trip, departureDate)) ??
+    tripRows.find((trip) => coversDate(trip, arrivalDate));
+  if (coveringTrip) return coveringTrip.id;
+
+  const tripId = createId();
+  saveTrip(database, tripId, {
+    name: `Trip to ${flight.toCity || flight.to}`,
+    ...createDateRange(departureDate, arrivalDate),
+  });
+  return tripId;
+}
