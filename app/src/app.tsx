@@ -14,6 +14,7 @@ import { ToastHost } from './components/toast';
 import { DatabaseProvider } from './database/database-provider';
 import { SettingsProvider } from './database/use-settings';
 import { RootNavigator } from './navigation/root-navigator';
+import { NotificationProvider } from './notifications/notification-provider';
 import type { PlatformComponents } from './platform/platform-components';
 import { PlatformComponentsContext, PlatformServicesContext } from './platform/platform-context';
 import type { PlatformServices } from './platform/platform-services';
@@ -52,7 +53,9 @@ export function App({ apiClient, platformServices, platformComponents }: AppProp
                   <QueryClientProvider client={queryClient}>
                     <DatabaseProvider onSettled={hideSplashScreen}>
                       <SettingsProvider>
-                        <RootNavigator />
+                        <NotificationProvider>
+                          <RootNavigator />
+                        </NotificationProvider>
                       </SettingsProvider>
                     </DatabaseProvider>
                   </QueryClientProvider>

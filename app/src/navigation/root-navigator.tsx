@@ -1,10 +1,17 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useTheme } from '../theme/theme';
 import { DEEP_LINKS } from './deep-links';
 import { renderScreens, Stack } from './render-screens';
+import type { RouteParams } from './route-types';
 import { Tabs } from './tabs';
+import { useNotificationTaps } from './use-notification-taps';
 import { useStackOptions } from './use-stack-options';
 
 export function RootNavigator(): ReactElement {
@@ -18,8 +25,17 @@ export function RootNavigator(): ReactElement {
     };
   }, [colors, colorScheme]);
 
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationTaps(navigationRef, isReady);
+
   return (
-    <NavigationContainer theme={navigationTheme} linking={DEEP_LINKS}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={navigationTheme}
+      linking={DEEP_LINKS}
+    >
       <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         {renderScreens('fullScreen')}

@@ -5,4 +5,6 @@ export * from './flight-number';
 export * from './flight-schemas';
 export * from './flight-search';
 export * from './flight-status';
+export * from './inbound-aircraft';
 export * from './position-rules';
+export * from './travel-day';

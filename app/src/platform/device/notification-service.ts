@@ -4,11 +4,26 @@ import * as Notifications from 'expo-notifications';
 import type { NotificationService, Reminder } from '../platform-services';
 import { convertPermission } from './convert-permission';
 
+const PUSH_TOKEN_TIMEOUT_MS = 15_000;
+
 /** Android shows the permission prompt, and any notification, only once a channel exists. iOS ignores this. */
 async function createFlightChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(FLIGHT_CHANNEL_ID, {
     name: 'Flight updates and reminders',
     importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** The library has no timeout, and iOS may never answer while it cannot reach its push service. */
+function requestPushToken(): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Push token request timed out after ${PUSH_TOKEN_TIMEOUT_MS} ms`)),
+      PUSH_TOKEN_TIMEOUT_MS,
+    );
+    void Notifications.getExpoPushTokenAsync()
+      .then(({ data }) => resolve(data), reject)
+      .finally(() => clearTimeout(timer));
   });
 }
 
@@ -34,6 +49,8 @@ export function createNotificationService(): NotificationService {
     }),
   });
 
+  let lastDeviceToken: unknown;
+
   return {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
@@ -44,15 +61,14 @@ export function createNotificationService(): NotificationService {
 
     async getPushToken() {
       await createFlightChannel();
-      return (await Notifications.getExpoPushTokenAsync()).data;
+      return requestPushToken();
     },
 
     subscribeToPushTokenChanges(listener) {
-      // Reading the token also emits it, so a listener that reads the token would loop without this comparison.
-      let lastToken: unknown;
       const subscription = Notifications.addPushTokenListener(({ data }) => {
-        if (data === lastToken) return;
-        lastToken = data;
+        // Reading the token also emits it, so a listener that reads the token would loop without this comparison.
+        if (data === lastDeviceToken) return;
+        lastDeviceToken = data;
         listener();
       });
       return () => subscription.remove();

@@ -1,0 +1,118 @@
+import {
+  createFlightId,
+  type FlightKey,
+  type FlightLeg,
+  getFlightKey,
+  parseFlightId,
+} from '@airport/domain/flights';
+import { convertToEpochMs, HOUR_MS } from '@airport/domain/time';
+import { eq } from 'drizzle-orm';
+
+import { useDatabaseQuery } from './database-hooks';
+import type { Database } from './open-database';
+import { flightSegments, followedFlights, trips } from './schema';
+
+const MAX_LAYOVER_MS = 6 * HOUR_MS;
+
+type SegmentRow = typeof flightSegments.$inferSelect;
+
+/** A flight that the user takes. */
+export interface TripFlight {
+  trip: typeof trips.$inferSelect;
+  /** Made of the saved times alone, so it needs no connection. */
+  leg: FlightLeg;
+  departureMs: number;
+  checkInUrl: string | null;
+  /** The traveler reaches its origin on an earlier flight of the trip, already checked in. */
+  isConnection: boolean;
+}
+
+/** A flight that is in a trip, followed on its own, or both. */
+export interface SavedFlight {
+  id: string;
+  key: FlightKey;
+  /** Followed on its own or through a trip. */
+  isFollowed: boolean;
+  tripFlight?: TripFlight;
+}
+
+function getDepartureMs(segment: SegmentRow): number {
+  return convertToEpochMs(segment.depart, segment.departTimeZone);
+}
+
+function getArrivalMs(segment: SegmentRow): number {
+  return convertToEpochMs(segment.arrive, segment.arriveTimeZone);
+}
+
+function convertSegmentToLeg(segment: SegmentRow): FlightLeg {
+  const departureDate = segment.depart.slice(0, 10);
+  return {
+    id: createFlightId({
+      flightNumber: segment.number,
+      originCode: segment.from,
+      destinationCode: segment.to,
+      departureDate,
+    }),
+    number: segment.number,
+    airline: segment.airline,
+    departureDate,
+    status: 'scheduled',
+    hasLiveData: false,
+    origin: {
+      airportCode: segment.from,
+      city: segment.fromCity,
+      timeZone: segment.departTimeZone,
+      scheduled: new Date(getDepartureMs(segment)).toISOString(),
+    },
+    destination: {
+      airportCode: segment.to,
+      city: segment.toCity,
+      timeZone: segment.arriveTimeZone,
+      scheduled: new Date(getArrivalMs(segment)).toISOString(),
+    },
+  };
+}
+
+function isConnectingPair(inbound: SegmentRow, outbound: SegmentRow): boolean {
+  if (inbound.tripId !== outbound.tripId || inbound.to !== outbound.from) return false;
+  const layoverMs = getDepartureMs(outbound) - getArrivalMs(inbound);
+  // A return to the first origin is a day trip, for which the traveler leaves the airport.
+  return layoverMs >= 0 && layoverMs <= MAX_LAYOVER_MS && inbound.from !== outbound.to;
+}
+
+/** Returns the flights of every trip, earliest departure first. */
+export function listTripFlights(database: Database): TripFlight[] {
+  const rows = database
+    .select({ segment: flightSegments, trip: trips })
+    .from(flightSegments)
+    .innerJoin(trips, eq(flightSegments.tripId, trips.id))
+    .all();
+  return rows
+    .map(({ segment, trip }) => ({
+      trip,
+      leg: convertSegmentToLeg(segment),
+      departureMs: getDepartureMs(segment),
+      checkInUrl: segment.checkInUrl,
+      isConnection: rows.some((row) => isConnectingPair(row.segment, segment)),
+    }))
+    .sort((first, second) => first.departureMs - second.departureMs);
+}
+
+/** Returns each flight once. A flight that is in several trips belongs to a followed one, if there is any. */
+export function listSavedFlights(database: Database): SavedFlight[] {
+  const flightsById = new Map<string, SavedFlight>();
+  for (const tripFlight of listTripFlights(database)) {
+    const { leg, trip } = tripFlight;
+    if (flightsById.get(leg.id)?.isFollowed) continue;
+    flightsById.set(leg.id, { id: leg.id, key: getFlightKey(leg), isFollowed: trip.isFollowed, tripFlight });
+  }
+  for (const { flightId } of database.select().from(followedFlights).all()) {
+    const key = parseFlightId(flightId);
+    if (key) flightsById.set(flightId, { ...flightsById.get(flightId), id: flightId, key, isFollowed: true });
+  }
+  return [...flightsById.values()];
+}
+
+export function useSavedFlights(): SavedFlight[] {
+  return useDatabaseQuery(['savedFlights'], listSavedFlights);
+}

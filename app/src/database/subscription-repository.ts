@@ -1,0 +1,33 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from './open-database';
+import { confirmedSubscriptions } from './schema';
+
+export type StoredSubscription = typeof confirmedSubscriptions.$inferSelect;
+
+export function listConfirmedSubscriptions(database: Database): StoredSubscription[] {
+  return database.select().from(confirmedSubscriptions).all();
+}
+
+export function saveConfirmedSubscription(database: Database, subscription: StoredSubscription): void {
+  database
+    .insert(confirmedSubscriptions)
+    .values(subscription)
+    .onConflictDoUpdate({
+      target: [confirmedSubscriptions.flightId, confirmedSubscriptions.pushToken],
+      set: { use24h: subscription.use24h },
+    })
+    .run();
+}
+
+export function deleteConfirmedSubscription(
+  database: Database,
+  { flightId, pushToken }: StoredSubscription,
+): void {
+  database
+    .delete(confirmedSubscriptions)
+    .where(
+      and(eq(confirmedSubscriptions.flightId, flightId), eq(confirmedSubscriptions.pushToken, pushToken)),
+    )
+    .run();
+}
