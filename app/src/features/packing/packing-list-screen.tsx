@@ -1,0 +1,101 @@
+import type { PackingItem } from '@airport/domain/packing';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListX from 'lucide-react-native/icons/list-x';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { type FlatList, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { Button } from '../../components/button';
+import type { RowInteractionProps } from '../../components/reorderable-row';
+import { ReorderableRows } from '../../components/reorderable-rows';
+import { screenStyles, ScrollScreen } from '../../components/screen';
+import { StateView } from '../../components/state-view';
+import { Text } from '../../components/text';
+import { useDatabaseQuery } from '../../database/database-hooks';
+import { findPackingList, listPackingItems } from '../../database/packing-repository';
+import type { ScreenProps } from '../../navigation/route-types';
+import { spacing } from '../../theme/metrics';
+import { AddItemField } from './add-item-field';
+import { PackingItemRow } from './packing-item-row';
+import { PackingListMenu } from './packing-list-menu';
+import { PackingSummaryCard } from './packing-summary-card';
+import { usePackingItemActions } from './use-packing-item-actions';
+
+export function PackingListScreen({ navigation, route }: ScreenProps<'PackingList'>): ReactElement {
+  const { listId } = route.params;
+  const { list, items } = useDatabaseQuery(['packingList', listId], (database) => ({
+    list: findPackingList(database, listId),
+    items: listPackingItems(database, listId),
+  }));
+  const { addItems, toggleItem, moveItem, deleteItem, uncheckAllItems } = usePackingItemActions(listId);
+  const listRef = useRef<FlatList<PackingItem>>(null);
+  const isScrollPendingRef = useRef(false);
+
+  const renderItem = useCallback(
+    (item: PackingItem, interactionProps: RowInteractionProps) => (
+      <PackingItemRow item={item} onToggle={toggleItem} {...interactionProps} />
+    ),
+    [toggleItem],
+  );
+  const editItem = useCallback(
+    ({ id, text }: PackingItem) => navigation.navigate('PackingItemEditor', { itemId: id, text }),
+    [navigation],
+  );
+
+  function appendItems(texts: string[]): boolean {
+    isScrollPendingRef.current = addItems(texts);
+    return isScrollPendingRef.current;
+  }
+
+  function scrollToAppendedItems(_contentWidth: number, contentHeight: number): void {
+    if (isScrollPendingRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    isScrollPendingRef.current = false;
+  }
+
+  if (!list) {
+    return (
+      <ScrollScreen>
+        <StateView icon={ListX} title="This list was deleted" message="Your other lists are under Tools.">
+          <Button label="Go back" onPress={() => navigation.goBack()} />
+        </StateView>
+      </ScrollScreen>
+    );
+  }
+
+  const hasItems = items.length > 0;
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={screenStyles.fill}>
+      <ReorderableRows
+        ref={listRef}
+        rows={items}
+        getRowTitle={(item) => item.text}
+        renderContent={renderItem}
+        onMove={moveItem}
+        onDelete={deleteItem}
+        onEdit={editItem}
+        onContentSizeChange={scrollToAppendedItems}
+        ListHeaderComponent={
+          hasItems ? <PackingSummaryCard list={list} onUncheckAll={uncheckAllItems} /> : null
+        }
+        ListEmptyComponent={
+          <StateView
+            icon={ListChecks}
+            title="Nothing to pack yet"
+            message="Type an item below, or paste a whole list with one item per line."
+          />
+        }
+        ListFooterComponent={
+          hasItems ? (
+            <Text variant="caption" color="textSecondary" align="center" aria-hidden style={styles.footer}>
+              Hold to move, swipe to delete, tap the dots to edit.
+            </Text>
+          ) : null
+        }
+      />
+      <AddItemField itemCount={items.length} onAdd={appendItems} />
+      <PackingListMenu list={list} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { marginTop: spacing.md } });

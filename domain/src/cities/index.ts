@@ -1,0 +1,2 @@
+export * from './clock-city';
+export * from './clock-reading';

@@ -1,0 +1,3 @@
+export * from './packing-draft';
+export * from './packing-schemas';
+export * from './packing-templates';
