@@ -1,2 +1,3 @@
 export * from './fare-schemas';
 export * from './fare-search';
+export * from './next-flights';
