@@ -21,7 +21,9 @@ describe('selectNextFlights', () => {
   });
 
   it('includes a flight beyond the 12-hour board window', () => {
-    expect(selectNextFlights([buildDeparture({ scheduled: '2027-01-11T13:00:00Z' })], NOW_MS)).toHaveLength(1);
+    expect(selectNextFlights([buildDeparture({ scheduled: '2027-01-11T13:00:00Z' })], NOW_MS)).toHaveLength(
+      1,
+    );
   });
 
   it('sorts a delayed flight by its estimated time', () => {

@@ -26,6 +26,8 @@ export function requiresPreclearance(destinationCode: string): boolean {
 }
 
 export function canCatchFlight(flight: Flight, nowMs: number): boolean {
-  const leadMinutes = requiresPreclearance(flight.otherCode) ? MIN_LEAD_WITH_CUSTOMS_MINUTES : MIN_LEAD_MINUTES;
+  const leadMinutes = requiresPreclearance(flight.otherCode)
+    ? MIN_LEAD_WITH_CUSTOMS_MINUTES
+    : MIN_LEAD_MINUTES;
   return flight.status !== 'boarding' && getMinutesBetween(nowMs, getLatestTimeMs(flight)) >= leadMinutes;
 }

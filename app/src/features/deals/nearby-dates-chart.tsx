@@ -1,0 +1,106 @@
+import type { NearbyFares } from '@airport/domain/fares';
+import { formatDate } from '@airport/domain/time';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Card } from '../../components/card';
+import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
+import { playHaptic } from '../../platform/haptics';
+import type { ColorName } from '../../theme/colors';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { useFarePriceFormat } from './use-fare-price-format';
+
+const MAX_BAR_HEIGHT = 56;
+const MIN_BAR_HEIGHT = 10;
+
+export type NearbyDate = NearbyFares['dates'][number];
+
+interface NearbyDatesChartProps {
+  nearbyFares: NearbyFares;
+  selectedDate: string;
+  /** The lowest offer of `selectedDate`. It replaces the chart's estimate, so the chart agrees with the list. */
+  selectedPrice?: number;
+  onSelect: (date: NearbyDate) => void;
+}
+
+export function NearbyDatesChart(props: NearbyDatesChartProps): ReactElement | null {
+  const { nearbyFares, selectedDate, selectedPrice, onSelect } = props;
+  const styles = useStyles();
+  const { formatPrice } = useFarePriceFormat(nearbyFares.currency);
+  const dates = nearbyFares.dates.map((date) =>
+    date.departureDate === selectedDate ? { ...date, price: selectedPrice ?? date.price } : date,
+  );
+  const prices = dates.flatMap((date) => date.price ?? []);
+  if (prices.length === 0) return null;
+
+  function selectDate(date: NearbyDate): void {
+    playHaptic('selection');
+    onSelect(date);
+  }
+
+  function renderColumn(date: NearbyDate): ReactElement {
+    const { departureDate, price } = date;
+    const isSelected = departureDate === selectedDate;
+    const isLowest = price === Math.min(...prices);
+    const dateColor: ColorName = isSelected ? 'text' : 'textSecondary';
+    const barHeight = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * (price ?? 0)) / Math.max(...prices));
+    const priceLabel = price === null ? 'no fare known' : `from ${formatPrice(price)}`;
+    return (
+      <Touchable
+        key={departureDate}
+        aria-label={`${formatDate(departureDate, 'long')}, ${priceLabel}${isLowest ? ', lowest' : ''}`}
+        aria-selected={isSelected}
+        onPress={() => selectDate(date)}
+        style={styles.column}
+      >
+        <Text variant="label" color={isLowest ? 'success' : dateColor} align="center" style={styles.label}>
+          {price === null ? '–' : formatPrice(price)}
+        </Text>
+        <View
+          style={[
+            styles.bar,
+            { height: barHeight },
+            price === null && styles.missingBar,
+            isLowest && styles.lowestBar,
+            isSelected && styles.selectedBar,
+          ]}
+        />
+        <Text variant="label" color={dateColor} align="center" style={styles.label}>
+          {formatDate(departureDate, 'weekdayDay')}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.columns}>
+        {dates.map(renderColumn)}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: { paddingHorizontal: 0, paddingVertical: spacing.md },
+  columns: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  column: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    minWidth: MIN_TOUCH_SIZE + spacing.xs,
+    paddingHorizontal: 2,
+  },
+  label: { fontSize: 11 },
+  bar: { borderRadius: spacing.sm, backgroundColor: colors.surfaceMuted },
+  missingBar: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.switchTrack,
+    backgroundColor: colors.surface,
+  },
+  lowestBar: { backgroundColor: colors.successSoft },
+  selectedBar: { borderWidth: 0, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,57 @@
+import { formatAge } from '@airport/domain/time';
+import Clock from 'lucide-react-native/icons/clock';
+import Coins from 'lucide-react-native/icons/coins';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FARE_LIFETIME_MS } from '../../api/use-fare-queries';
+import { Notice } from '../../components/notice';
+import { SectionHeader } from '../../components/section-header';
+import { Text } from '../../components/text';
+import { useSettings } from '../../database/use-settings';
+import { useNowMs } from '../../hooks/use-now-ms';
+import { spacing } from '../../theme/metrics';
+
+interface OffersHeaderProps {
+  fetchedAt: string;
+  displayCurrency: string;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** States the order, age and currency of the prices below it. */
+export function OffersHeader({
+  fetchedAt,
+  displayCurrency,
+  isRefreshing,
+  onRefresh,
+}: OffersHeaderProps): ReactElement {
+  const { homeCurrency } = useSettings();
+  const ageMs = useNowMs() - Date.parse(fetchedAt);
+  return (
+    <>
+      {ageMs >= FARE_LIFETIME_MS && (
+        <Notice
+          icon={Clock}
+          message={isRefreshing ? 'Checking for new prices…' : 'These prices may have changed.'}
+          action={isRefreshing ? undefined : { label: 'Update', onPress: onRefresh }}
+        />
+      )}
+      {displayCurrency !== homeCurrency && (
+        <Notice
+          icon={Coins}
+          tone="info"
+          message={`No rate for ${homeCurrency}, so prices are in ${displayCurrency}.`}
+        />
+      )}
+      <View>
+        <SectionHeader title="Lowest first · per person" />
+        <Text variant="caption" color="textSecondary" style={styles.age}>
+          {`Approximate prices, checked ${formatAge(ageMs)}`}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ age: { marginHorizontal: spacing.xs } });
