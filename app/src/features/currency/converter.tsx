@@ -1,0 +1,156 @@
+import {
+  type AmountError,
+  convertAmount,
+  type CurrencyPair,
+  findRate,
+  formatAmount,
+  type RateTable,
+  replaceCurrency,
+  swapPair,
+  validateAmount,
+} from '@airport/domain/currency';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../../components/icon';
+import { Text } from '../../components/text';
+import { TextInput } from '../../components/text-input';
+import { Touchable } from '../../components/touchable';
+import { saveCurrencyPair } from '../../database/currency-repository';
+import { useDatabaseWrite } from '../../database/database-hooks';
+import { playHaptic } from '../../platform/haptics';
+import { useDeviceLocale } from '../../platform/use-device-locale';
+import { radii, SCREEN_MARGIN, spacing } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { typography } from '../../theme/typography';
+import { CurrencyCard } from './currency-card';
+
+const INITIAL_AMOUNT_TEXT = '100';
+const SWAP_BUTTON_SIZE = 52;
+const AMOUNT_HEIGHT = 48;
+const MIN_FONT_SIZE = 17;
+/** The width of a bold tabular digit of Inter, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.62;
+
+const ERROR_MESSAGES: Record<Exclude<AmountError, 'empty'>, string> = {
+  negative: 'The amount can’t be negative.',
+  invalidCharacter: 'Use digits only, without letters or other signs.',
+  misplacedSeparator: 'A point, comma or space is out of place.',
+  tooLarge: 'The amount can’t be more than 1 billion.',
+};
+
+/** `adjustsFontSizeToFit` does not apply to a text input, so both amounts are sized by their length. */
+function getFontSize(text: string, availableWidth: number): number {
+  const fittingSize = Math.floor(availableWidth / (text.length * DIGIT_WIDTH_RATIO));
+  return Math.max(MIN_FONT_SIZE, Math.min(typography.display.fontSize, fittingSize));
+}
+
+interface ConverterProps {
+  pair: CurrencyPair;
+  rates: RateTable['rates'];
+}
+
+export function Converter({ pair, rates }: ConverterProps): ReactElement {
+  const styles = useStyles();
+  const writeDatabase = useDatabaseWrite();
+  const { decimalSeparator } = useDeviceLocale();
+  const cardWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + spacing.lg);
+  const [amountText, setAmountText] = useState(INITIAL_AMOUNT_TEXT);
+
+  const { sourceCurrency, targetCurrency } = pair;
+  const { amount, error } = validateAmount(amountText, decimalSeparator);
+  const result = amount === null ? null : convertAmount({ amount, ...pair, rates });
+  const resultText = result === null ? '—' : formatAmount(result, targetCurrency, { decimalSeparator });
+  const codeWithoutRate = [sourceCurrency, targetCurrency].find((code) => findRate(rates, code) === null);
+
+  function savePair(changedPair: CurrencyPair): void {
+    playHaptic('selection');
+    writeDatabase((database) => saveCurrencyPair(database, changedPair));
+  }
+
+  return (
+    <View>
+      <CurrencyCard
+        title="Convert from"
+        currencyCode={sourceCurrency}
+        onSelect={(code) => savePair(replaceCurrency(pair, 'sourceCurrency', code))}
+      >
+        <TextInput
+          aria-label={`Amount in ${sourceCurrency}`}
+          value={amountText}
+          onChangeText={setAmountText}
+          placeholder="0"
+          inputMode="decimal"
+          returnKeyType="done"
+          selectTextOnFocus
+          allowFontScaling={false}
+          style={[styles.input, { fontSize: getFontSize(amountText, cardWidth - SWAP_BUTTON_SIZE) }]}
+        />
+        {error && error !== 'empty' && (
+          <Text variant="caption" weight="medium" color="danger" role="alert" style={styles.error}>
+            {ERROR_MESSAGES[error]}
+          </Text>
+        )}
+      </CurrencyCard>
+      <Touchable aria-label="Swap currencies" onPress={() => savePair(swapPair(pair))} style={styles.swapButton}>
+        <Icon icon={ArrowUpDown} color="onAccent" />
+      </Touchable>
+      <CurrencyCard
+        title="Convert to"
+        currencyCode={targetCurrency}
+        onSelect={(code) => savePair(replaceCurrency(pair, 'targetCurrency', code))}
+      >
+        <View aria-live="polite" style={styles.result}>
+          {codeWithoutRate ? (
+            <>
+              <Text variant="title" color="warning">{`No rate for ${codeWithoutRate}`}</Text>
+              <Text variant="caption" color="textSecondary">
+                The latest rates don’t include it. Choose another currency.
+              </Text>
+            </>
+          ) : (
+            <Text
+              aria-label={result === null ? 'No result' : `${resultText} ${targetCurrency}`}
+              variant="display"
+              color={result === null ? 'textSecondary' : 'accent'}
+              hasTabularDigits
+              selectable
+              allowFontScaling={false}
+              style={{ fontSize: getFontSize(resultText, cardWidth) }}
+            >
+              {resultText}
+            </Text>
+          )}
+        </View>
+      </CurrencyCard>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  input: {
+    height: AMOUNT_HEIGHT,
+    marginRight: SWAP_BUTTON_SIZE,
+    fontFamily: typography.display.fontFamily,
+    letterSpacing: typography.display.letterSpacing,
+    fontVariant: ['tabular-nums'],
+  },
+  error: { marginRight: SWAP_BUTTON_SIZE },
+  result: { minHeight: AMOUNT_HEIGHT, justifyContent: 'center' },
+  // The negative margins leave a gap of `spacing.sm` between the cards, and the button overlaps both.
+  swapButton: {
+    zIndex: 1,
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SWAP_BUTTON_SIZE,
+    height: SWAP_BUTTON_SIZE,
+    marginVertical: (spacing.sm - SWAP_BUTTON_SIZE) / 2,
+    marginRight: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 4,
+    borderColor: colors.background,
+    backgroundColor: colors.accent,
+  },
+}));
