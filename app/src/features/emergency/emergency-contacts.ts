@@ -51,4 +51,6 @@ export const OTHER_HELP_NUMBERS: EmergencyNumber[] = [
 export const HOSPITAL = {
   name: 'Schneider Regional Medical Center',
   address: '9048 Sugar Estate, St. Thomas',
+  /** The center's cancer institute in OpenStreetMap. Other published points for the hospital are 2 to 3 km off. */
+  coordinates: { lat: 18.33959, lon: -64.91438 },
 };
