@@ -1,5 +1,7 @@
 import { CurrencyScreen } from '../../features/currency/currency-screen';
 import { EmergencyScreen } from '../../features/emergency/emergency-screen';
+import { CreditsScreen } from '../../features/settings/credits-screen';
+import { PrivacyScreen } from '../../features/settings/privacy-screen';
 import { SettingsScreen } from '../../features/settings/settings-screen';
 import { ToolsScreen } from '../../features/tools/tools-screen';
 import type { RouteTable } from '../route-table';
@@ -9,6 +11,8 @@ export type ToolRouteParams = {
   Currency: undefined;
   Emergency: undefined;
   Settings: undefined;
+  Privacy: undefined;
+  Credits: undefined;
 };
 
 export const TOOL_ROUTES: RouteTable<ToolRouteParams> = {
@@ -16,4 +20,6 @@ export const TOOL_ROUTES: RouteTable<ToolRouteParams> = {
   Currency: { component: CurrencyScreen, level: 'tab', options: { title: 'Currency' } },
   Emergency: { component: EmergencyScreen, level: 'tab', options: { title: 'Emergency' } },
   Settings: { component: SettingsScreen, level: 'tab', options: { title: 'Settings' } },
+  Privacy: { component: PrivacyScreen, level: 'tab', options: { title: 'Privacy' } },
+  Credits: { component: CreditsScreen, level: 'tab', options: { title: 'Data credits' } },
 };
