@@ -68,8 +68,16 @@ export function findConstraintViolation(data: UserData): ConstraintViolation | u
       const rowIndex = data[tableName].findIndex(({ tripId }) => tripId !== null && !tripIds.has(tripId));
       return { kind: 'missingTrip' as const, tableName, rowIndex };
     }),
-    { kind: 'missingList', tableName: 'packingItems', rowIndex: itemListIds.findIndex((id) => !listIds.has(id)) },
-    { kind: 'tooManyItems', tableName: 'packingItems', rowIndex: findExcessIndex(itemListIds, MAX_PACKING_ITEM_COUNT) },
+    {
+      kind: 'missingList',
+      tableName: 'packingItems',
+      rowIndex: itemListIds.findIndex((id) => !listIds.has(id)),
+    },
+    {
+      kind: 'tooManyItems',
+      tableName: 'packingItems',
+      rowIndex: findExcessIndex(itemListIds, MAX_PACKING_ITEM_COUNT),
+    },
     {
       kind: 'tooManyCities',
       tableName: 'clockCities',

@@ -29,7 +29,12 @@ interface CurrencyPickerProps {
   onClose: () => void;
 }
 
-export function CurrencyPicker({ title, selectedCode, onSelect, onClose }: CurrencyPickerProps): ReactElement {
+export function CurrencyPicker({
+  title,
+  selectedCode,
+  onSelect,
+  onClose,
+}: CurrencyPickerProps): ReactElement {
   const { homeCurrency } = useSettings();
   const { recentCurrencies } = useCurrencyPreferences();
 

@@ -93,7 +93,11 @@ export function Converter({ pair, rates }: ConverterProps): ReactElement {
           </Text>
         )}
       </CurrencyCard>
-      <Touchable aria-label="Swap currencies" onPress={() => savePair(swapPair(pair))} style={styles.swapButton}>
+      <Touchable
+        aria-label="Swap currencies"
+        onPress={() => savePair(swapPair(pair))}
+        style={styles.swapButton}
+      >
         <Icon icon={ArrowUpDown} color="onAccent" />
       </Touchable>
       <CurrencyCard

@@ -45,7 +45,13 @@ export const OTHER_HELP_NUMBERS: EmergencyNumber[] = [
     tone: 'neutral',
   },
   // https://stjohntradewinds.com/v-i-department-of-health-joins-2022-national-recognition-of-poison-prevention-week/
-  { label: 'Poison Help', number: '(800) 222-1222', note: 'Free, 24 hours', icon: FlaskConical, tone: 'neutral' },
+  {
+    label: 'Poison Help',
+    number: '(800) 222-1222',
+    note: 'Free, 24 hours',
+    icon: FlaskConical,
+    tone: 'neutral',
+  },
 ];
 
 export const HOSPITAL = {

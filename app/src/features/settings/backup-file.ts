@@ -27,7 +27,11 @@ function createRejection(message: string): BackupResult {
 
 /** Escapes every non-ASCII character, so that the file survives a program that assumes another 8-bit encoding. */
 export function serializeBackup(data: UserData, exportedAt: string): string {
-  const json = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, ...data }, null, 2);
+  const json = JSON.stringify(
+    { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, ...data },
+    null,
+    2,
+  );
   return json.replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
 }
 

@@ -50,16 +50,17 @@ export function describeSchemaIssue(path: PropertyKey[]): string {
   return `The backup is damaged: ${subject} is missing or not valid.`;
 }
 
-function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
-  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string[] {
+  return count === 0 ? [] : [`${count} ${count === 1 ? singularNoun : pluralNoun}`];
 }
 
-/** Returns "2 trips, 1 packing list, 3 cities, 0 followed flights". */
+/** Returns "2 trips, 1 packing list, 3 cities". */
 export function summarizeUserData(data: UserData): string {
-  return [
-    formatCount(data.trips.length, 'trip'),
-    formatCount(data.packingLists.length, 'packing list'),
-    formatCount(data.clockCities.length, 'city', 'cities'),
-    formatCount(data.followedFlights.length, 'followed flight'),
-  ].join(', ');
+  const countTexts = [
+    ...formatCount(data.trips.length, 'trip'),
+    ...formatCount(data.packingLists.length, 'packing list'),
+    ...formatCount(data.clockCities.length, 'city', 'cities'),
+    ...formatCount(data.followedFlights.length, 'followed flight'),
+  ];
+  return countTexts.join(', ') || 'no trips, lists or cities';
 }

@@ -49,8 +49,8 @@ export function PrivacyScreen(): ReactElement {
           Your trips stay on your phone
         </Text>
         <Text color="onHero">
-          So do your lists, clocks and settings, unless you share them or back them up. There’s no account, and
-          we use no analytics or crash reporting.
+          So do your lists, clocks and settings, unless you share them or back them up. There’s no account,
+          and we use no analytics or crash reporting.
         </Text>
       </HeroCard>
       {PRIVACY_TOPICS.map(({ icon, title, body }) => (

@@ -50,7 +50,8 @@ export function useBackup(): { exportBackup: () => void; restoreBackup: () => vo
     const file = await sharing.pickFile();
     if (!file) return;
     const result = await readBackup(file);
-    if (!result.isValid) return dialogs.showAlert(RESTORE_FAILURE_TITLE, `${result.message} Nothing was changed.`);
+    if (!result.isValid)
+      return dialogs.showAlert(RESTORE_FAILURE_TITLE, `${result.message} Nothing was changed.`);
     if (!(await confirmRestore(result.data, result.exportedAt))) return;
 
     sqlite.copyDatabase();
@@ -65,7 +66,10 @@ export function useBackup(): { exportBackup: () => void; restoreBackup: () => vo
     lastStartMsRef.current = Date.now();
     action().catch((error: unknown) => {
       console.warn(`Backup action failed (action=${action.name})`, error);
-      dialogs.showAlert(failureTitle, 'Nothing was changed. Check that your phone has free storage, then try again.');
+      dialogs.showAlert(
+        failureTitle,
+        'Nothing was changed. Check that your phone has free storage, then try again.',
+      );
     });
   }
 
