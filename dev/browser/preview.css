@@ -36,3 +36,8 @@ textarea {
 .phone-frame p {
   margin: 0;
 }
+
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -19,6 +19,8 @@ const BOTTOM_OFFSET = 68;
 interface ToastContent {
   message: string;
   isError?: boolean;
+  /** Points to stay clear of, above the tab bar. */
+  bottomClearance?: number;
   action?: { label: string; onPress: () => void };
 }
 
@@ -39,7 +41,7 @@ export function hideToast(message: string): void {
   if (message === lastMessage) Toast.hide();
 }
 
-function ToastBar({ message, isError, action }: ToastContent): ReactElement {
+function ToastBar({ message, isError, action, bottomClearance }: ToastContent): ReactElement {
   const styles = useStyles();
 
   function runAction(): void {
@@ -48,9 +50,9 @@ function ToastBar({ message, isError, action }: ToastContent): ReactElement {
   }
 
   return (
-    <View role="alert" style={styles.bar}>
+    <View role="alert" style={[styles.bar, { marginBottom: bottomClearance }]}>
       <Icon icon={isError ? CircleAlert : CircleCheck} color="onInverseSurface" size={18} />
-      <Text weight="medium" color="onInverseSurface" style={styles.message}>
+      <Text weight="medium" color="onInverseSurface" numberOfLines={3} style={styles.message}>
         {message}
       </Text>
       {action && <TextButton label={action.label} color="inverseAccent" onPress={runAction} />}
