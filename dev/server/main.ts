@@ -14,6 +14,7 @@ import { createDatabaseIfAbsent, getLocalDatabaseUrl } from './local-database';
 
 const DEV_SETTINGS: ServerSettings = {
   trustProxy: false,
+  offBoardFlightsPerDay: UNLIMITED_COUNT,
   rateLimitPerMinute: UNLIMITED_COUNT,
   cacheMissLimitPerMinute: UNLIMITED_COUNT,
   boardTtlMs: 15 * SECOND_MS,
@@ -49,7 +50,7 @@ async function startDevServer(): Promise<void> {
   });
 
   const address = await server.listen({ host: HOST || '127.0.0.1', port: Number(PORT || 3000) });
-  console.log(`API server: ${address} (flights and positions are sample data)`);
+  console.log(`API server: ${address} (flights, fares, hotels, rates and weather are sample data)`);
 
   closeOnSignal(logger, async () => {
     await server.close();

@@ -3,7 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import type { Logger } from './logger';
 
 /** Longer than a provider request can take, so that requests in progress finish. */
-const SHUTDOWN_TIMEOUT_MS = 15_000;
+const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 /** Runs `close` on SIGINT, SIGTERM or an uncaught error, and then exits. */
 export function closeOnSignal(logger: Logger, close: () => Promise<void>): void {

@@ -13,6 +13,7 @@ const configSchema = z.object({
   DATABASE_URL: z.string({ error: 'Required' }).regex(/^postgres(ql)?:\/\//, 'Expected a postgresql:// URL'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: baseUrlSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
   RATE_LIMIT_PER_MINUTE: countSchema.default(6000),
@@ -26,6 +27,22 @@ const configSchema = z.object({
   ADSBLOL_API_KEY: apiKeySchema.optional(),
   ADSBLOL_BASE_URL: baseUrlSchema.default('https://api.adsb.lol'),
   ADSBLOL_DAILY_QUOTA: countSchema.default(500),
+
+  IGNAV_API_KEY: apiKeySchema.optional(),
+  IGNAV_BASE_URL: baseUrlSchema.default('https://ignav.com/api'),
+  IGNAV_DAILY_QUOTA: countSchema.default(1000),
+
+  LITEAPI_API_KEY: apiKeySchema.optional(),
+  LITEAPI_BASE_URL: baseUrlSchema.default('https://api.liteapi.travel/v3.0'),
+  LITEAPI_DAILY_QUOTA: countSchema.default(5000),
+
+  FRANKFURTER_BASE_URL: baseUrlSchema.default('https://api.frankfurter.dev'),
+  AVIATIONWEATHER_BASE_URL: baseUrlSchema.default('https://aviationweather.gov'),
+  NWS_BASE_URL: baseUrlSchema.default('https://api.weather.gov'),
+
+  EXPO_ACCESS_TOKEN: apiKeySchema.optional(),
+  EXPO_PUSH_BASE_URL: baseUrlSchema.default('https://exp.host'),
+  OFF_BOARD_FLIGHTS_PER_DAY: countSchema.default(50),
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -5,12 +5,22 @@ import { startDailyPruning } from './database/prune-database';
 import type { ServerDependencies } from './dependencies';
 import { handleError, handleUnknownRoute } from './http/handle-error';
 import { registerRateLimits } from './http/rate-limits';
+import { fareRoutes } from './routes/fare-routes';
 import { flightRoutes } from './routes/flight-routes';
 import { healthRoutes } from './routes/health-routes';
 import { positionRoutes } from './routes/position-routes';
+import { subscriptionRoutes } from './routes/subscription-routes';
+import { travelRoutes } from './routes/travel-routes';
 import { createServices } from './services/create-services';
 
-const ROUTE_PLUGINS = [flightRoutes, positionRoutes, healthRoutes];
+const ROUTE_PLUGINS = [
+  flightRoutes,
+  positionRoutes,
+  travelRoutes,
+  fareRoutes,
+  subscriptionRoutes,
+  healthRoutes,
+];
 const MAX_REQUEST_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -41,7 +51,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   const createCaller = await registerRateLimits(server, settings);
   const services = createServices(dependencies);
-  for (const routePlugin of ROUTE_PLUGINS) server.register(routePlugin, { services, clock, createCaller });
+  for (const routePlugin of ROUTE_PLUGINS)
+    server.register(routePlugin, { services, settings, clock, createCaller });
 
   const stopPruning = await startDailyPruning(dependencies);
   server.addHook('preClose', async () => closeIdleConnectionsUntilClosed(server));

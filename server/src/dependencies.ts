@@ -6,6 +6,10 @@ import type { Providers } from './providers/provider-types';
 export interface ServerSettings {
   /** Whether `X-Forwarded-For` is trusted, or the comma-separated proxy addresses to trust it from. */
   trustProxy: boolean | string;
+  /** The address at which phones reach this server. Without it, links use each request's own origin. */
+  publicUrl?: string;
+  /** How many distinct flights between other airports can be subscribed to, per departure date. */
+  offBoardFlightsPerDay: number;
   rateLimitPerMinute: number;
   cacheMissLimitPerMinute: number;
   boardTtlMs: number;

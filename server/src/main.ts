@@ -21,6 +21,8 @@ async function startServer(): Promise<void> {
     providers: createProviders(config, systemClock, logger),
     settings: {
       trustProxy: config.TRUST_PROXY,
+      publicUrl: config.PUBLIC_URL,
+      offBoardFlightsPerDay: config.OFF_BOARD_FLIGHTS_PER_DAY,
       rateLimitPerMinute: config.RATE_LIMIT_PER_MINUTE,
       cacheMissLimitPerMinute: config.CACHE_MISS_LIMIT_PER_MINUTE,
       boardTtlMs: config.BOARD_TTL_SECONDS * SECOND_MS,

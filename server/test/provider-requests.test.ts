@@ -13,7 +13,7 @@ import { createTestClock } from './support/test-clock';
 
 const upstream = setUpProviderServer();
 
-function createAdapters(timeoutMs?: number): Providers {
+function createAdapters(timeoutMs?: number): Pick<Providers, 'flights' | 'positions'> {
   const options = {
     baseUrl: upstream.baseUrl,
     apiKey: 'secret',
@@ -27,7 +27,9 @@ function createAdapters(timeoutMs?: number): Providers {
   };
 }
 
-describe.each<[string, (providers: Providers) => Promise<unknown[]>, Responder]>([
+describe.each<
+  [string, (providers: Pick<Providers, 'flights' | 'positions'>) => Promise<unknown[]>, Responder]
+>([
   ['board', ({ flights }) => flights.fetchBoard(), respondWithStatus(204)],
   ['lookup', ({ flights }) => flights.fetchLegs('AA778', '2027-01-10'), respondWithStatus(204)],
   ['positions', ({ positions }) => positions.fetchPositions(['AAL778']), respondWithJson({ ac: [], now: 1 })],

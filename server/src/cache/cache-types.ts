@@ -17,6 +17,8 @@ export interface CacheQuery<Value extends object> {
   schema: z.ZodType<Value>;
   quota: ProviderQuota;
   getTtlMs(value: Value, nowMs: number): number;
+  /** A last good value older than this is not served. By default there is no limit. */
+  maxAgeMs?: number;
   /** Makes one provider request. */
   fetchValue(previousValue: Value | undefined): Promise<Value>;
   /** Returns false to refresh a value before it expires. */

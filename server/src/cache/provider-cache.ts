@@ -15,7 +15,7 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 export interface ProviderCache {
   /** Returns a fresh value, else the last good one. Rejects only when there is none. */
   read<Value extends object>(query: CacheQuery<Value>, caller: Caller): Promise<CacheEntry<Value>>;
-  /** Returns what this instance has in memory, of any age, without I/O. */
+  /** Returns what this instance has in memory, expired or not, without I/O. */
   peek<Value extends object>(query: CacheQuery<Value>): CacheEntry<Value> | undefined;
 }
 
@@ -50,7 +50,9 @@ export function createProviderCache(dependencies: ServerDependencies): ProviderC
   const pendingRefreshes = new Map<string, { callerId: string; promise: Promise<CacheEntry<object>> }>();
 
   function peek<Value extends object>(query: CacheQuery<Value>): CacheEntry<Value> | undefined {
-    return entries.get(query.key) as CacheEntry<Value> | undefined;
+    const entry = entries.get(query.key) as CacheEntry<Value> | undefined;
+    const isTooOld = entry && clock.getNowMs() - entry.fetchedAtMs > (query.maxAgeMs ?? Infinity);
+    return isTooOld ? undefined : entry;
   }
 
   function findFreshEntry<Value extends object>(query: CacheQuery<Value>): CacheEntry<Value> | undefined {

@@ -17,6 +17,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   });
   // Without a listener, an error on an idle connection terminates the process.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle PostgreSQL connection failed'));
+  // So does an error on a connection that a transaction holds. Its query rejects, and the caller logs that.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return drizzle(pool);
 }
 

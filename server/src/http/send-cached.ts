@@ -31,7 +31,12 @@ function getEncodedBody(value: object): EncodedBody {
 }
 
 /** Sends `entry.value` as JSON, with an ETag and the remaining TTL as `max-age`. */
-export function sendCached(reply: FastifyReply, entry: CacheEntry<object>, nowMs: number): FastifyReply {
+export function sendCached(
+  reply: FastifyReply,
+  entry: CacheEntry<object>,
+  nowMs: number,
+  visibility: 'public' | 'private' = 'public',
+): FastifyReply {
   const { identity, gzip, entityTag } = getEncodedBody(entry.value);
   const { 'if-none-match': ifNoneMatch, 'accept-encoding': acceptEncoding = '' } = reply.request.headers;
   const maxAgeSeconds = Math.max(0, Math.floor((entry.expiresAtMs - nowMs) / SECOND_MS));
@@ -39,7 +44,7 @@ export function sendCached(reply: FastifyReply, entry: CacheEntry<object>, nowMs
   reply
     // The tag is weak because both encodings share it.
     .header('etag', `W/${entityTag}`)
-    .header('cache-control', `public, max-age=${maxAgeSeconds}`)
+    .header('cache-control', `${visibility}, max-age=${maxAgeSeconds}`)
     .header('vary', 'accept-encoding');
   if (ifNoneMatch?.includes(entityTag)) return reply.code(304).send();
 

@@ -3,9 +3,19 @@ import type { Config } from '../config';
 import type { Logger } from '../logger';
 import { createAdsbLolProvider } from './adsblol/adsblol-provider';
 import { createAeroDataBoxProvider } from './aerodatabox/aerodatabox-provider';
+import { createAviationWeatherProvider } from './aviationweather/aviationweather-provider';
+import { createExpoPushProvider } from './expo/expo-push-provider';
+import { createFrankfurterProvider } from './frankfurter/frankfurter-provider';
+import { createIgnavProvider } from './ignav/ignav-provider';
+import { createLiteApiProvider } from './liteapi/liteapi-provider';
+import { createNwsProvider } from './nws/nws-provider';
 import type { Providers } from './provider-types';
 
+/** For the free feeds with a fixed key. Their TTL bounds their use, and a day of retries stays below this. */
+const FREE_FEED_DAILY_QUOTA = 10_000;
+
 export function createProviders(config: Config, clock: Clock, logger: Logger): Providers {
+  const freeFeedOptions = { dailyQuota: FREE_FEED_DAILY_QUOTA, logger };
   return {
     flights: createAeroDataBoxProvider({
       baseUrl: config.AERODATABOX_BASE_URL,
@@ -18,6 +28,33 @@ export function createProviders(config: Config, clock: Clock, logger: Logger): P
       baseUrl: config.ADSBLOL_BASE_URL,
       apiKey: config.ADSBLOL_API_KEY,
       dailyQuota: config.ADSBLOL_DAILY_QUOTA,
+      logger,
+    }),
+    rates: createFrankfurterProvider({ ...freeFeedOptions, baseUrl: config.FRANKFURTER_BASE_URL }),
+    observations: createAviationWeatherProvider({
+      ...freeFeedOptions,
+      baseUrl: config.AVIATIONWEATHER_BASE_URL,
+    }),
+    warnings: createNwsProvider({ ...freeFeedOptions, baseUrl: config.NWS_BASE_URL }),
+    hotels: config.LITEAPI_API_KEY
+      ? createLiteApiProvider({
+          baseUrl: config.LITEAPI_BASE_URL,
+          apiKey: config.LITEAPI_API_KEY,
+          dailyQuota: config.LITEAPI_DAILY_QUOTA,
+          logger,
+        })
+      : undefined,
+    fares: config.IGNAV_API_KEY
+      ? createIgnavProvider({
+          baseUrl: config.IGNAV_BASE_URL,
+          apiKey: config.IGNAV_API_KEY,
+          dailyQuota: config.IGNAV_DAILY_QUOTA,
+          logger,
+        })
+      : undefined,
+    push: createExpoPushProvider({
+      baseUrl: config.EXPO_PUSH_BASE_URL,
+      accessToken: config.EXPO_ACCESS_TOKEN,
       logger,
     }),
   };

@@ -9,11 +9,14 @@ const MAX_BODY_BYTES = 4 * 1024 * 1024;
 const USER_AGENT = 'AirportFlightInfo/1.0 (St. Thomas airport app)';
 
 /** What every HTTP adapter is configured with. */
-export interface AdapterOptions {
+export interface ClientOptions {
   baseUrl: string;
-  dailyQuota: number;
   logger: Logger;
   timeoutMs?: number;
+}
+
+export interface AdapterOptions extends ClientOptions {
+  dailyQuota: number;
 }
 
 interface ProviderRequest<Body> {
@@ -24,6 +27,8 @@ interface ProviderRequest<Body> {
   body?: unknown;
   /** Validates the response. A 204 response is validated as `undefined`. */
   schema: z.ZodType<Body>;
+  /** An error status whose body is validated and returned like that of a success. */
+  acceptedErrorStatus?: number;
 }
 
 export interface ProviderClient {
@@ -48,10 +53,15 @@ async function readText(response: Response, path: string): Promise<string> {
 /** Errors name the path only: headers hold keys, and a query or a response body can repeat them. */
 export function createProviderClient(
   name: string,
-  { baseUrl, logger, timeoutMs = DEFAULT_TIMEOUT_MS }: AdapterOptions,
+  { baseUrl, logger, timeoutMs = DEFAULT_TIMEOUT_MS }: ClientOptions,
   headers: Record<string, string> = {},
 ): ProviderClient {
-  async function fetchJson({ path, query, body }: ProviderRequest<unknown>): Promise<unknown> {
+  async function fetchJson({
+    path,
+    query,
+    body,
+    acceptedErrorStatus,
+  }: ProviderRequest<unknown>): Promise<unknown> {
     const url = new URL(baseUrl.replace(/\/$/, '') + path);
     url.search = new URLSearchParams(query).toString();
     const response = await fetch(url, {
@@ -67,7 +77,7 @@ export function createProviderClient(
       redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
     });
-    if (!response.ok) {
+    if (!response.ok && response.status !== acceptedErrorStatus) {
       await response.body?.cancel();
       throw new ProviderError(`${name} responded with HTTP ${response.status} (path=${path})`, {
         statusCode: response.status,

@@ -3,13 +3,13 @@ import { coordinatesSchema } from '@airport/domain/geography';
 import { SECOND_MS } from '@airport/domain/time';
 import { z } from 'zod';
 
+import { METERS_PER_SECOND_PER_KNOT } from '../knots';
 import { optionalField } from '../optional-field';
 import { type AdapterOptions, createProviderClient } from '../provider-client';
 import type { PositionProvider } from '../provider-types';
 
 const PROVIDER_NAME = 'adsblol';
 const METERS_PER_FOOT = 0.3048;
-const METERS_PER_SECOND_PER_KNOT = 1852 / 3600;
 /** The `dbFlags` bits for PIA (4) and LADD (8): the owner has opted out of public tracking. */
 const PRIVACY_FLAGS = 4 | 8;
 

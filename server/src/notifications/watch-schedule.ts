@@ -1,0 +1,40 @@
+import { findAirport, HOME_AIRPORT } from '@airport/domain/airports';
+import { type FlightKey, type FlightLeg, getLatestTimeMs } from '@airport/domain/flights';
+import { convertToEpochMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@airport/domain/time';
+
+/** A lookup is cached for up to 6 hours, and the flight can appear on the board meanwhile. */
+const MAX_ACTIVE_INTERVAL_MS = 15 * MINUTE_MS;
+const DISTANT_RETRY_DELAY_MS = HOUR_MS;
+
+function getDepartureDayStartMs({ departureDate, originCode }: FlightKey): number {
+  return convertToEpochMs(`${departureDate}T00:00`, findAirport(originCode)?.tz ?? HOME_AIRPORT.tz);
+}
+
+/** Continuous checking starts 24 hours before the day of departure. */
+function getActiveStartMs(flightKey: FlightKey): number {
+  return getDepartureDayStartMs(flightKey) - DAY_MS;
+}
+
+export function isFlightDistant(flightKey: FlightKey, nowMs: number): boolean {
+  return nowMs < getActiveStartMs(flightKey);
+}
+
+/** Returns a day after the arrival, or after the day of departure when the arrival time is unknown. */
+export function getExpiryMs(flightKey: FlightKey, leg?: FlightLeg): number {
+  const arrivalMs = leg && getLatestTimeMs(leg.destination);
+  return (arrivalMs ?? getDepartureDayStartMs(flightKey) + DAY_MS) + DAY_MS;
+}
+
+/**
+ * An active flight is checked when its cached data expires, which is the earliest that anyone can refresh it.
+ * A distant flight is checked each time that its remaining wait has halved: 10 times in a year.
+ */
+export function getNextCheckMs(flightKey: FlightKey, dataExpiresAtMs: number, nowMs: number): number {
+  if (!isFlightDistant(flightKey, nowMs)) return Math.min(dataExpiresAtMs, nowMs + MAX_ACTIVE_INTERVAL_MS);
+  const remainingMs = getActiveStartMs(flightKey) - nowMs;
+  return nowMs + (remainingMs < 2 * DAY_MS ? remainingMs : Math.round(remainingMs / 2));
+}
+
+export function getRetryCheckMs(flightKey: FlightKey, nowMs: number): number {
+  return nowMs + (isFlightDistant(flightKey, nowMs) ? DISTANT_RETRY_DELAY_MS : MINUTE_MS);
+}

@@ -1,0 +1,1 @@
+export const METERS_PER_SECOND_PER_KNOT = 1852 / 3600;
