@@ -1,0 +1,97 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, type ReactElement, useCallback } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
+import { radii, SCREEN_MARGIN, shadows, spacing } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { SHEET_INDEXES, type SheetLayout } from './sheet-layout';
+
+interface SheetHandleProps {
+  title: string;
+  caption: string;
+  index: number;
+  onChangeIndex: (index: number) => void;
+}
+
+/** A tap does what a drag does, for screen readers among others. */
+function SheetHandle({ title, caption, index, onChangeIndex }: SheetHandleProps): ReactElement {
+  const styles = useStyles();
+  const isExpanded = index === SHEET_INDEXES.expanded;
+  return (
+    <Touchable
+      aria-label={`${title}, ${caption}`}
+      aria-expanded={isExpanded}
+      onPress={() => onChangeIndex(isExpanded ? SHEET_INDEXES.half : index + 1)}
+      style={styles.handle}
+    >
+      <View style={styles.indicator} />
+      <View style={styles.titleRow}>
+        <Text variant="title">{title}</Text>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {caption}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ExploreSheetProps extends SheetHandleProps, PropsWithChildren {
+  snapPoints: SheetLayout['snapPoints'];
+}
+
+export function ExploreSheet({
+  title,
+  caption,
+  index,
+  onChangeIndex,
+  ...props
+}: ExploreSheetProps): ReactElement {
+  const styles = useStyles();
+  const renderHandle = useCallback(
+    () => <SheetHandle title={title} caption={caption} index={index} onChangeIndex={onChangeIndex} />,
+    [title, caption, index, onChangeIndex],
+  );
+  return (
+    <BottomSheet
+      index={index}
+      snapPoints={props.snapPoints}
+      onChange={onChangeIndex}
+      handleComponent={renderHandle}
+      backgroundStyle={styles.background}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      // With content panning, the list is locked unless the sheet is expanded, and could not scroll to a marker's row.
+      enableContentPanningGesture={false}
+      // An accessible container would hide its rows from VoiceOver.
+      accessible={false}
+    >
+      {props.children}
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  handle: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
+  indicator: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.switchTrack,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+}));

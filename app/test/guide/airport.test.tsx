@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeDevice } from '../fakes/fake-device';
+import { press, renderApp } from '../render-app';
+
+async function renderAirport(deviceOptions?: Parameters<typeof createFakeDevice>[0]) {
+  const app = await renderApp({ device: await createFakeDevice(deviceOptions) });
+  await press('Airport');
+  return app;
+}
+
+function pressRepeatedly(label: string, pressCount: number) {
+  for (let index = 0; index < pressCount; index++) fireEvent.press(screen.getByLabelText(label));
+}
+
+it('shows a section offline', async () => {
+  await renderAirport({ isOnline: false });
+
+  await press('Parking');
+
+  expect(screen.getByLabelText('Level 2: Public, covered')).toBeOnTheScreen();
+});
+
+it('shows times in the 24-hour format of the settings', async () => {
+  await renderAirport({ locale: { uses24hClock: true } });
+
+  await press('Terminals');
+
+  expect(screen.getByText(/open from 06:00 to 23:00/)).toBeOnTheScreen();
+});
+
+it('dials a phone number', async () => {
+  const { services } = await renderAirport();
+  await press('Contacts');
+
+  await press(/^Call Cyril E. King Airport/);
+
+  expect(services.links.openUrl).toHaveBeenCalledWith('tel:+13407745100');
+});
+
+it('opens a link', async () => {
+  const { services } = await renderAirport();
+  await press('Contacts');
+
+  await press('Airport website');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith('https://www.viport.com/cekastt');
+});
+
+it('totals $63 for three people with four bags to Red Hook by day', async () => {
+  await renderAirport();
+  await press('Ground transport');
+  await press('Taxi fare calculator');
+  await press(/^Destination/);
+  fireEvent.changeText(screen.getByLabelText('Resort, beach or area'), 'red hook');
+  await press('Red Hook (St. John ferry)');
+
+  pressRepeatedly('Increase passengers', 2);
+  pressRepeatedly('Increase bags', 4);
+
+  expect(screen.getByLabelText('Total $63: 3 fares × $17 + 4 bags × $3')).toBeOnTheScreen();
+});
+
+it('adds the night surcharge', async () => {
+  await renderAirport();
+  await press('Taxi fares');
+
+  await press('Night ride');
+
+  expect(screen.getByLabelText('Total $14: 1 fare × $11 + 1 at night × $3')).toBeOnTheScreen();
+});
+
+it('states the date of the tariff', async () => {
+  await renderAirport();
+
+  await press('Taxi fares');
+
+  expect(screen.getByText('Taxicab Commission rates of Oct 24, 2022')).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+export * from './place-distance';
+export * from './place-schema';
+export * from './place-table';

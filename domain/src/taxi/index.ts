@@ -1,0 +1,2 @@
+export * from './taxi-fare';
+export * from './taxi-tariff';
