@@ -1,2 +1,3 @@
+export * from './city-table';
 export * from './clock-city';
 export * from './clock-reading';
