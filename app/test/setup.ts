@@ -18,6 +18,12 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// Jest resolves the CommonJS build, whose renamed `Gesture` import the worklets plugin does not recognize, so some
+// callbacks would not become worklets. Metro resolves this source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual<object>('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),

@@ -9,6 +9,7 @@ import {
   NAMES,
   PROVINCE_TIME_ZONES,
   TIME_ZONES,
+  ZONE_CITY_NAMES,
 } from './city-overrides';
 import { CURRENT_ZONES, findCurrentZone, getZoneLocationName } from './city-zones';
 import { readPackageJson, serializeRows, writeJsonFile } from './json-files';
@@ -70,7 +71,13 @@ function loadZoneCities(cities: SourceCity[]): SourceCity[] {
     const countryCode = record?.countryCode ?? moment.tz.zone(tz)?.countries()[0];
     if (!countryCode) throw new Error(`Zone has no country (tz=${tz})`);
     const alias = getZoneLocationName(tz);
-    return { name: record?.mainCities[0] || alias, alias, countryCode, tz, population: 0 };
+    return {
+      name: ZONE_CITY_NAMES[tz] ?? (record?.mainCities[0] || alias),
+      alias,
+      countryCode,
+      tz,
+      population: 0,
+    };
   });
 }
 
@@ -80,14 +87,17 @@ function getNameKey({ countryCode, name }: SourceCity): string {
 
 /** Returns the cities, larger first, each with its region. A repeated name and region keeps the larger city. */
 function rankCities(cities: SourceCity[]): (SourceCity & { region: string })[] {
-  const nameCounts = new Map<string, number>();
-  for (const nameKey of cities.map(getNameKey)) nameCounts.set(nameKey, (nameCounts.get(nameKey) ?? 0) + 1);
+  const provincesByName = new Map<string, Set<string>>();
+  for (const city of cities) {
+    const provinces = provincesByName.get(getNameKey(city)) ?? new Set();
+    provincesByName.set(getNameKey(city), city.province ? provinces.add(city.province) : provinces);
+  }
 
   const seenKeys = new Set<string>();
   return [...cities]
     .sort((first, second) => second.population - first.population)
     .flatMap((city) => {
-      const isAmbiguous = nameCounts.get(getNameKey(city)) !== 1;
+      const isAmbiguous = provincesByName.get(getNameKey(city))?.size !== 1;
       const hasProvince = isAmbiguous || PROVINCE_COUNTRY_CODES.has(city.countryCode);
       const countryName = countries[city.countryCode as TCountryCode].name;
       const region = hasProvince && city.province ? `${city.province}, ${countryName}` : countryName;
@@ -104,8 +114,12 @@ function createZoneIndex(cities: SourceCity[]): [zone: string, cityIndex: number
     const tz = findCurrentZone(zone);
     if (!tz) return [];
     const locationKey = createSearchKey(getZoneLocationName(tz));
-    const namesakeIndex = cities.findIndex((city) => city.tz === tz && createSearchKey(city.name) === locationKey);
-    return [[zone, namesakeIndex >= 0 ? namesakeIndex : cities.findIndex((city) => city.tz === tz)]];
+    const namesakeIndex = cities.findIndex(
+      (city) => city.tz === tz && createSearchKey(city.name) === locationKey,
+    );
+    const cityIndex = namesakeIndex >= 0 ? namesakeIndex : cities.findIndex((city) => city.tz === tz);
+    if (cityIndex < 0) throw new Error(`Zone has no city (tz=${tz})`);
+    return [[zone, cityIndex]];
   });
 }
 

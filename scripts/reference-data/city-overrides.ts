@@ -46,7 +46,9 @@ export const ALIASES: Record<string, string> = {
 
 export const COUNTRY_ALIASES: Record<string, string> = {
   AE: 'UAE',
+  BL: 'St. Barts',
   GB: 'UK',
+  SX: 'St. Maarten',
   US: 'USA',
   VG: 'BVI',
   VI: 'US USVI',
@@ -56,6 +58,7 @@ export const COUNTRY_ALIASES: Record<string, string> = {
 export const TIME_ZONES: Record<string, string> = {
   'BO/Cobija': 'America/La_Paz',
   'BO/Puerto Heath': 'America/La_Paz',
+  'MC/Monaco': 'Europe/Monaco',
   'MX/Ciudad Juárez': 'America/Ciudad_Juarez',
   'TZ/Mbamba Bay': 'Africa/Dar_es_Salaam',
 };
@@ -69,9 +72,21 @@ export const PROVINCE_TIME_ZONES: Record<string, string> = {
   Xizang: 'Asia/Shanghai',
 };
 
-/** `population` only sets the rank: St. Thomas outranks the other saints. */
+/** For the cities that come from a zone's name. */
+export const ZONE_CITY_NAMES: Record<string, string> = {
+  'Antarctica/DumontDUrville': 'Dumont d’Urville',
+  'Pacific/Easter': 'Easter Island',
+};
+
+/** `population` is approximate, and only sets the rank. */
 export const ADDED_CITIES = [
-  { name: HOME_CITY.name, alias: 'Charlotte Amalie', countryCode: 'VI', tz: HOME_CITY.tz, population: 5e6 },
+  {
+    name: HOME_CITY.name,
+    alias: 'Charlotte Amalie',
+    countryCode: 'VI',
+    tz: HOME_CITY.tz,
+    population: 42_000,
+  },
   { name: 'Cruz Bay', alias: 'St. John', countryCode: 'VI', tz: HOME_CITY.tz, population: 3000 },
   { name: 'Road Town', alias: 'Tortola', countryCode: 'VG', tz: 'America/Tortola', population: 15_000 },
 ];

@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createStyleHook } from '../theme/theme';
 import { Icon } from './icon';
@@ -23,14 +23,23 @@ export function SwipeToDelete({
   children,
 }: PropsWithChildren<{ onDelete: () => void }>): ReactElement {
   const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function deleteRow(): void {
+    onDelete();
+    // The row stays mounted when the deletion fails.
+    swipeableRef.current?.close();
+  }
+
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
       testID="swipe-to-delete"
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
       // A rightward drag belongs to the back gesture.
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
-      onSwipeableOpen={onDelete}
+      onSwipeableOpen={deleteRow}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>

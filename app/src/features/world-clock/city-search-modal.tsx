@@ -34,7 +34,12 @@ interface CitySearchModalProps {
   onClose: () => void;
 }
 
-export function CitySearchModal({ nowMs, findConflict, onSelect, onClose }: CitySearchModalProps): ReactElement {
+export function CitySearchModal({
+  nowMs,
+  findConflict,
+  onSelect,
+  onClose,
+}: CitySearchModalProps): ReactElement {
   const { use24h } = useSettings();
 
   function findCities(searchText: string): City[] {
@@ -50,7 +55,9 @@ export function CitySearchModal({ nowMs, findConflict, onSelect, onClose }: City
         subtitle={city.region}
         trailing={
           <Text weight="medium" color={conflict ? 'accent' : 'textSecondary'} hasTabularDigits>
-            {conflict ? CONFLICT_LABELS[conflict] : formatClockTime(convertToLocalDateTime(nowMs, city.tz), use24h)}
+            {conflict
+              ? CONFLICT_LABELS[conflict]
+              : formatClockTime(convertToLocalDateTime(nowMs, city.tz), use24h)}
           </Text>
         }
         onPress={() => onSelect(city)}

@@ -58,8 +58,15 @@ export function useClockActions(deviceCity: City | undefined): ClockActions {
 
   function deleteCity(city: ClockCity): void {
     if (!write((transaction) => deleteClockCity(transaction, city.id))) return;
-    showToast({ message: `Deleted ${city.name}`, action: { label: 'Undo', onPress: () => restoreCity(city) } });
+    showToast({
+      message: `Deleted ${city.name}`,
+      action: { label: 'Undo', onPress: () => restoreCity(city) },
+    });
   }
 
-  return { addCity, deleteCity, moveCity: (move) => write((transaction) => moveClockCity(transaction, move)) };
+  return {
+    addCity,
+    deleteCity,
+    moveCity: (move) => write((transaction) => moveClockCity(transaction, move)),
+  };
 }

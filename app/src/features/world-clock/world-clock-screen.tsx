@@ -51,7 +51,9 @@ export function WorldClockScreen({ navigation }: ScreenProps<'WorldClock'>): Rea
   }, [isFull]);
 
   useLayoutEffect(() => {
-    navigation.setOptions({ headerRight: () => <TextButton label="Add" variant="headline" onPress={openSearch} /> });
+    navigation.setOptions({
+      headerRight: () => <TextButton label="Add" variant="headline" onPress={openSearch} />,
+    });
   }, [navigation, openSearch]);
 
   const header = (
@@ -88,7 +90,11 @@ export function WorldClockScreen({ navigation }: ScreenProps<'WorldClock'>): Rea
         onDelete={deleteCity}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <StateView icon={Globe} title="No cities yet" message="See the time at home, or wherever you fly next.">
+          <StateView
+            icon={Globe}
+            title="No cities yet"
+            message="See the time at home, or wherever you fly next."
+          >
             <Button label="Add a city" icon={Plus} onPress={openSearch} />
           </StateView>
         }

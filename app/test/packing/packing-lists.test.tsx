@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { saveTrip } from '../../src/database/trip-repository';
+import { press, renderApp } from '../render-app';
+import { getItemTexts, openSeededList, renderPackingList, seedPackingList } from './packing-actions';
+
+it('requires a name for a new list', async () => {
+  await renderApp();
+  await press('Packing');
+  await press('New list');
+
+  await press('Save');
+
+  expect(screen.getByText('Give this list a name')).toBeOnTheScreen();
+});
+
+it('opens a list from the beach template with the sunscreen rule', async () => {
+  await renderApp();
+  await press('Packing');
+  await press('Beach week');
+
+  await press('Save');
+
+  expect(screen.getByLabelText('Mineral sunscreen')).toHaveTextContent(/octocrylene are banned/);
+});
+
+it('copies the items of an earlier list unchecked', async () => {
+  await renderPackingList(['Hat', 'Fins']);
+  await press('Hat');
+  await press('List options');
+  await press('Copy to a new list');
+
+  await press('Save');
+
+  expect(getItemTexts()).toEqual(['Hat', 'Fins']);
+  expect(screen.getByText('0 of 2 packed')).toBeOnTheScreen();
+});
+
+it('renames a list', async () => {
+  const { device } = await renderPackingList(['Hat']);
+  await press('List options');
+  await press('Rename or link to a trip');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Duffel');
+
+  await press('Save');
+
+  expect(device.sqlDatabase.exec('select id, name from packing_lists')[0]?.values).toEqual([
+    ['list', 'Duffel'],
+  ]);
+});
+
+it('shows the trip that a list is linked to', async () => {
+  await renderApp({
+    seedDatabase: (database) => {
+      seedPackingList(database, ['Hat']);
+      saveTrip(database, {
+        id: 'trip',
+        name: 'Summer',
+        startDate: '2027-06-01',
+        endDate: '2027-06-07',
+        createdAt: '2027-01-01T00:00:00Z',
+      });
+    },
+  });
+  await openSeededList();
+  await press('List options');
+  await press('Rename or link to a trip');
+  await press('Trip (optional)');
+  await press('Summer');
+
+  await press('Save');
+
+  expect(screen.getByText('Summer')).toBeOnTheScreen();
+});
+
+it('shows "No lists yet" after the last list is deleted', async () => {
+  await renderPackingList(['Hat']);
+  await press('List options');
+
+  await press('Delete list');
+
+  expect(screen.getByText('No lists yet')).toBeOnTheScreen();
+});
+
+it('restores a deleted list with its checked items', async () => {
+  await renderPackingList(['Hat', 'Fins']);
+  await press('Hat');
+  await press('List options');
+  await press('Delete list');
+
+  await press('Undo');
+
+  expect(screen.getByText('1 of 2 packed')).toBeOnTheScreen();
+});
