@@ -10,14 +10,14 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export const confirmationFieldSchema = createTextSchema(MAX_CONFIRMATION_LENGTH);
 
-export interface ZonedTimeFields {
+interface ZonedTimeFields {
   date: string;
   time: string;
   timeZone: string;
 }
 
 /** Returns the instant that the fields name, or undefined while one of them is empty. */
-export function getFieldsEpochMs({ date, time, timeZone }: ZonedTimeFields): number | undefined {
+function getFieldsEpochMs({ date, time, timeZone }: ZonedTimeFields): number | undefined {
   return date && time && timeZone ? convertToEpochMs(`${date}T${time}`, timeZone) : undefined;
 }
 

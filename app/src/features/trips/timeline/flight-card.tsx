@@ -1,0 +1,143 @@
+import { getLegProgress } from '@airport/domain/flights';
+import {
+  convertToEpochMs,
+  formatDuration,
+  getMinutesBetween,
+  getTimeZoneAbbreviation,
+} from '@airport/domain/time';
+import {
+  type FlightSegment,
+  formatSegmentTitle,
+  getArrivalMs,
+  getCheckInUrl,
+  getDepartureMs,
+  getSegmentFlightId,
+  getSegmentPhase,
+} from '@airport/domain/trips';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/button';
+import {
+  type EndpointTimes,
+  formatEndpointTimes,
+  getEndpointTimes,
+} from '../../../components/flights/endpoint-times';
+import { IconButton } from '../../../components/icon-button';
+import { StatusPill } from '../../../components/status-pill';
+import { createAccessibilityActions } from '../../../components/swipe-to-delete';
+import { Text } from '../../../components/text';
+import { Touchable } from '../../../components/touchable';
+import { useSettings } from '../../../database/use-settings';
+import { useOpenUrl } from '../../../platform/use-open-url';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
+import { ConfirmationCode } from './confirmation-code';
+import { FlightRoute } from './flight-route';
+import { RetimedNotice } from './retimed-notice';
+import { useSegmentStatus } from './use-segment-status';
+
+function createSavedTimes(localDateTime: string, timeZone: string): EndpointTimes {
+  const zoneAbbreviation = getTimeZoneAbbreviation(timeZone, convertToEpochMs(localDateTime, timeZone));
+  return { latest: localDateTime, zoneAbbreviation, color: 'text' };
+}
+
+interface FlightCardProps {
+  segment: FlightSegment;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { use24h } = useSettings();
+  const openUrl = useOpenUrl();
+  const { nowMs, live, retimedSegment } = useSegmentStatus(segment);
+  const leg = live?.leg;
+  const flightId = getSegmentFlightId(segment);
+  const title = formatSegmentTitle(segment);
+  const departure =
+    (leg && getEndpointTimes(leg, 'origin')) ?? createSavedTimes(segment.depart, segment.departTimeZone);
+  const arrival =
+    (leg && getEndpointTimes(leg, 'destination')) ?? createSavedTimes(segment.arrive, segment.arriveTimeZone);
+  const savedProgress = getSegmentPhase(segment, nowMs) === 'past' ? 1 : 0;
+  const facts = [
+    leg?.origin.gate && `Gate ${leg.origin.gate}`,
+    formatDuration(getMinutesBetween(getDepartureMs(segment), getArrivalMs(segment))),
+    live?.ageText,
+  ];
+  const summaryParts = [
+    title,
+    `leaves ${segment.fromCity} ${formatEndpointTimes(departure, use24h)}`,
+    `lands ${formatEndpointTimes(arrival, use24h)}`,
+    live?.label.label,
+  ];
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={summaryParts.filter(Boolean).join(', ')}
+        {...createAccessibilityActions({ Delete: onDelete })}
+        onPress={() => navigation.navigate('FlightDetail', { flightId })}
+        style={styles.summary}
+      >
+        <View style={styles.row}>
+          <Text variant="headline" style={styles.text}>
+            {title}
+          </Text>
+          {live && <StatusPill {...live.label} />}
+        </View>
+        <FlightRoute
+          originCode={segment.from}
+          destinationCode={segment.to}
+          departure={departure}
+          arrival={arrival}
+          departureDate={segment.depart.slice(0, 10)}
+          progress={leg ? getLegProgress(leg, nowMs) : savedProgress}
+          isInactive={leg?.status === 'cancelled' || leg?.status === 'diverted'}
+        />
+      </Touchable>
+      <View style={[styles.row, styles.facts]}>
+        <Text variant="caption" color="textSecondary" style={styles.text}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        {segment.confirmation && <ConfirmationCode code={segment.confirmation} />}
+      </View>
+      {retimedSegment && <RetimedNotice retimedSegment={retimedSegment} />}
+      <View style={styles.actions}>
+        <Button
+          label="Check in"
+          size="small"
+          style={styles.action}
+          onPress={() => openUrl(getCheckInUrl(segment))}
+        />
+        <Button
+          label="Track"
+          size="small"
+          variant="secondary"
+          style={styles.action}
+          onPress={() => navigation.navigate('Tracker', { flightId })}
+        />
+        <IconButton icon={Pencil} variant="soft" accessibilityLabel={`Edit ${title}`} onPress={onEdit} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingBottom: 14 },
+  summary: { gap: spacing.sm, paddingTop: 14 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexShrink: 1 },
+  facts: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: 96 },
+});
