@@ -61,6 +61,7 @@ export const TIME_ZONES: Record<string, string> = {
   'MC/Monaco': 'Europe/Monaco',
   'MX/Ciudad Juárez': 'America/Ciudad_Juarez',
   'TZ/Mbamba Bay': 'Africa/Dar_es_Salaam',
+  'VA/Vatican City': 'Europe/Vatican',
 };
 
 /** By province: Chilean regions whose zones are newer than the source, and Chinese provinces on Beijing time. */

@@ -53,13 +53,7 @@ it('shows the trip that a list is linked to', async () => {
   await renderApp({
     seedDatabase: (database) => {
       seedPackingList(database, ['Hat']);
-      saveTrip(database, {
-        id: 'trip',
-        name: 'Summer',
-        startDate: '2027-06-01',
-        endDate: '2027-06-07',
-        createdAt: '2027-01-01T00:00:00Z',
-      });
+      saveTrip(database, 'trip', { name: 'Summer', startDate: '2027-06-01', endDate: '2027-06-07' });
     },
   });
   await openSeededList();
