@@ -71,9 +71,9 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
         url: 'https://github.com/kevinroberts/city-timezones',
       },
       {
-        name: '@vvo/tzdb',
-        description: 'More world clock cities. MIT License',
-        url: 'https://github.com/vvo/tzdb',
+        name: 'GeoNames',
+        description: 'City names, through @vvo/tzdb. CC BY 4.0, modified',
+        url: 'https://www.geonames.org',
       },
       {
         name: 'IANA Time Zone Database',
