@@ -94,6 +94,15 @@ test('emergency', async ({ page, openApp, captureScreen }) => {
   await captureScreen('emergency-hospital');
 });
 
+test('emergency on a device that cannot dial', async ({ page, openApp, captureScreen }) => {
+  await page.addInitScript(() => localStorage.setItem('canDial', 'false'));
+  await openApp();
+  await openTool(page, 'Emergency');
+  await page.getByLabel(/^Coast Guard/).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen('emergency-cannot-dial');
+});
+
 test('settings', async ({ page, openApp, captureScreen }) => {
   await openApp();
   await openTool(page, 'Settings');

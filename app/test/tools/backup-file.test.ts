@@ -41,6 +41,10 @@ it.each([
     { flightSegments: [{ ...data.flightSegments[0], checkInUrl: 'javascript:1' }] },
   ],
   ['“tz” of city number 1', { clockCities: [{ ...data.clockCities[0], tz: 'Mars/Base' }] }],
+  [
+    '“startDate” of trip number 1 isn’t in ISO 8601',
+    { trips: [{ ...data.trips[0], startDate: '01/06/2027' }] },
+  ],
   ['trip number 2 appears twice', { trips: [...data.trips, ...data.trips] }],
   ['flight number 1 belongs to a trip that isn’t in it', { trips: [] }],
   ['packing item number 1 belongs to a list that isn’t in it', { packingLists: [] }],

@@ -43,7 +43,10 @@ function createUserDataArbitrary(trips: UserData['trips'], listIds: string[]): f
         use24h: fc.boolean(),
         useMetricUnits: fc.boolean(),
         areRemindersEnabled: fc.boolean(),
-        currencyPair: fc.record({ sourceCurrency: currencyCode, targetCurrency: currencyCode }, { noNullPrototype: true }),
+        currencyPair: fc.record(
+          { sourceCurrency: currencyCode, targetCurrency: currencyCode },
+          { noNullPrototype: true },
+        ),
         recentCurrencies: fc.uniqueArray(currencyCode),
       },
       { requiredKeys: [] },

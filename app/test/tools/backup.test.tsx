@@ -55,8 +55,8 @@ it('says what a restore will replace', async () => {
   await press('Restore a backup');
 
   expect(services.dialogs.requestConfirmation.mock.lastCall[0].message.split('\n\n')).toEqual([
-    'On this phone: 1 trip.',
-    'In the backup from Jan 9, 2027: 1 trip, 1 packing list, 3 cities, 1 followed flight.',
+    'On this phone: 1\u00a0trip.',
+    'In the backup from Jan 9, 2027: 1\u00a0trip, 1\u00a0packing list, 3\u00a0cities, 1\u00a0followed flight.',
     'Your settings are replaced too. This can’t be undone.',
   ]);
 });

@@ -43,6 +43,15 @@ it('keeps reminders off after a restart', async () => {
   expect(screen.getByRole('switch', { name: /Flight reminders/ })).not.toBeChecked();
 });
 
+it('requests the notification permission that reminders need', async () => {
+  const { services } = await renderTool('Settings');
+
+  await press('Turn on');
+
+  expect(services.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Reminders need notifications.')).toBeNull();
+});
+
 it('opens the ad privacy choices where the region requires them', async () => {
   const device = await createFakeDevice();
   device.services.adConsent.arePrivacyOptionsRequired.mockResolvedValue(true);

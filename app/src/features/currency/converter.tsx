@@ -11,7 +11,7 @@ import {
 } from '@airport/domain/currency';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
@@ -41,9 +41,12 @@ const ERROR_MESSAGES: Record<Exclude<AmountError, 'empty'>, string> = {
 };
 
 /** `adjustsFontSizeToFit` does not apply to a text input, so both amounts are sized by their length. */
-function getFontSize(text: string, availableWidth: number): number {
+function getFittingStyle(text: string, availableWidth: number): TextStyle {
   const fittingSize = Math.floor(availableWidth / (text.length * DIGIT_WIDTH_RATIO));
-  return Math.max(MIN_FONT_SIZE, Math.min(typography.display.fontSize, fittingSize));
+  const { fontSize, letterSpacing } = typography.display;
+  return fittingSize >= fontSize
+    ? { fontSize, letterSpacing }
+    : { fontSize: Math.max(MIN_FONT_SIZE, fittingSize), letterSpacing: 0 };
 }
 
 interface ConverterProps {
@@ -85,7 +88,7 @@ export function Converter({ pair, rates }: ConverterProps): ReactElement {
           returnKeyType="done"
           selectTextOnFocus
           allowFontScaling={false}
-          style={[styles.input, { fontSize: getFontSize(amountText, cardWidth - SWAP_BUTTON_SIZE) }]}
+          style={[styles.input, getFittingStyle(amountText, cardWidth - SWAP_BUTTON_SIZE)]}
         />
         {error && error !== 'empty' && (
           <Text variant="caption" weight="medium" color="danger" role="alert" style={styles.error}>
@@ -110,7 +113,7 @@ export function Converter({ pair, rates }: ConverterProps): ReactElement {
             <>
               <Text variant="title" color="warning">{`No rate for ${codeWithoutRate}`}</Text>
               <Text variant="caption" color="textSecondary">
-                The latest rates don’t include it. Choose another currency.
+                Choose another currency, or try again later.
               </Text>
             </>
           ) : (
@@ -121,7 +124,7 @@ export function Converter({ pair, rates }: ConverterProps): ReactElement {
               hasTabularDigits
               selectable
               allowFontScaling={false}
-              style={{ fontSize: getFontSize(resultText, cardWidth) }}
+              style={getFittingStyle(resultText, cardWidth)}
             >
               {resultText}
             </Text>
@@ -137,7 +140,6 @@ const useStyles = createStyleHook((colors) => ({
     height: AMOUNT_HEIGHT,
     marginRight: SWAP_BUTTON_SIZE,
     fontFamily: typography.display.fontFamily,
-    letterSpacing: typography.display.letterSpacing,
     fontVariant: ['tabular-nums'],
   },
   error: { marginRight: SWAP_BUTTON_SIZE },

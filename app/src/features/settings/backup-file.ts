@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { findConstraintViolation, type UserData, userDataSchema } from '../../database/backup-schema';
 import type { PickedFile } from '../../platform/platform-services';
-import { describeSchemaIssue, describeViolation, REJECTION_MESSAGES } from './backup-messages';
+import { describeSchemaError, describeViolation, REJECTION_MESSAGES } from './backup-messages';
 
 const BACKUP_FORMAT = 'stt-airport-backup';
 const BACKUP_VERSION = 1;
@@ -58,7 +58,7 @@ export function parseBackup(text: string): BackupResult {
   if (Number(header.version) > BACKUP_VERSION) return createRejection(REJECTION_MESSAGES.newer);
 
   const backup = backupSchema.safeParse(json);
-  if (!backup.success) return createRejection(describeSchemaIssue(backup.error.issues[0]?.path ?? []));
+  if (!backup.success) return createRejection(describeSchemaError(backup.error));
   const { version: _version, exportedAt, ...data } = backup.data;
   const violation = findConstraintViolation(data);
   return violation ? createRejection(describeViolation(violation)) : { isValid: true, exportedAt, data };

@@ -1,5 +1,6 @@
 import { MAX_CLOCK_CITY_COUNT } from '@airport/domain/cities';
 import { MAX_PACKING_ITEM_COUNT } from '@airport/domain/packing';
+import type { z } from 'zod';
 
 import type { ConstraintViolation, UserData, UserTableName } from '../../database/backup-schema';
 
@@ -40,21 +41,24 @@ export function describeViolation({ kind, tableName, rowIndex }: ConstraintViola
   return `The backup is damaged: ${describeRow(tableName, rowIndex)} ${VIOLATION_TEXTS[kind]}.`;
 }
 
-/** `path` is that of a zod issue: `['trips', 0, 'endDate']` or `['settings', 'use24h']`. */
-export function describeSchemaIssue(path: PropertyKey[]): string {
+/** Describes the first issue, whose path is like `['trips', 0, 'endDate']` or `['settings', 'use24h']`. */
+export function describeSchemaError({ issues: [issue] }: z.ZodError): string {
+  const path = issue?.path ?? [];
   const [tableName, rowIndex, fieldName] = path;
   const isRowField = typeof rowIndex === 'number' && fieldName !== undefined;
   const subject = isRowField
     ? `“${String(fieldName)}” of ${describeRow(tableName as UserTableName, rowIndex)}`
     : `“${path.join('.')}”`;
-  return `The backup is damaged: ${subject} is missing or not valid.`;
+  const isDateIssue = issue?.code === 'invalid_format' && ['date', 'datetime'].includes(issue.format);
+  const problem = isDateIssue ? 'isn’t in ISO 8601 date format' : 'is missing or not valid';
+  return `The backup is damaged: ${subject} ${problem}.`;
 }
 
 function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string[] {
-  return count === 0 ? [] : [`${count} ${count === 1 ? singularNoun : pluralNoun}`];
+  return count === 0 ? [] : [`${count}\u00a0${count === 1 ? singularNoun : pluralNoun}`];
 }
 
-/** Returns "2 trips, 1 packing list, 3 cities". */
+/** Returns "2 trips, 1 packing list, 3 cities", with a no-break space after each number. */
 export function summarizeUserData(data: UserData): string {
   const countTexts = [
     ...formatCount(data.trips.length, 'trip'),

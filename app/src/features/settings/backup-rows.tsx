@@ -20,7 +20,7 @@ export function BackupRows(): ReactElement {
       />
       <ListRow
         title="Restore a backup"
-        subtitle="Replaces what’s on this phone. You’re asked first."
+        subtitle="Replaces what’s on this phone"
         leading={<IconBadge icon={ArchiveRestore} />}
         trailing={null}
         onPress={restoreBackup}

@@ -35,7 +35,7 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
     credits: [
       {
         name: 'OpenStreetMap',
-        description: 'Map data and place locations © OpenStreetMap contributors, ODbL',
+        description: 'Maps and places © OpenStreetMap contributors, ODbL',
         url: 'https://www.openstreetmap.org/copyright',
       },
       { name: 'OpenMapTiles', description: 'Map tiles © OpenMapTiles', url: 'https://www.openmaptiles.org' },

@@ -1,4 +1,5 @@
 import { findCurrency } from '@airport/domain/currency';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 
@@ -7,15 +8,18 @@ import { CurrencyFlag } from '../../components/currency/currency-flag';
 import { CurrencyPicker } from '../../components/currency/currency-picker';
 import { Icon } from '../../components/icon';
 import { ListRow } from '../../components/list-row';
+import { Notice } from '../../components/notice';
 import { SwitchRow } from '../../components/switch-row';
 import { useDatabaseWrite } from '../../database/database-hooks';
 import { saveSettings, type Settings } from '../../database/settings-repository';
 import { useSettings } from '../../database/use-settings';
+import { useNotificationPermission } from '../../notifications/use-notification-permission';
 import { ChoiceRow } from './choice-row';
 
 export function PreferenceRows(): ReactElement {
   const { homeCurrency, use24h, useMetricUnits, areRemindersEnabled } = useSettings();
   const writeDatabase = useDatabaseWrite();
+  const { status: permissionStatus, enableAction } = useNotificationPermission();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const currencyName = findCurrency(homeCurrency)?.name;
 
@@ -53,11 +57,19 @@ export function PreferenceRows(): ReactElement {
         />
         <SwitchRow
           title="Flight reminders"
-          subtitle="When to check in, and when to leave for the airport"
+          subtitle="When to check in and when to leave"
           value={areRemindersEnabled}
           onChange={(value) => changeSettings({ areRemindersEnabled: value })}
         />
       </RowGroup>
+      {areRemindersEnabled && permissionStatus !== undefined && permissionStatus !== 'granted' && (
+        <Notice
+          icon={BellOff}
+          tone={permissionStatus === 'denied' ? 'warning' : 'accent'}
+          message="Reminders need notifications."
+          action={enableAction}
+        />
+      )}
       {isPickerOpen && (
         <CurrencyPicker
           title="Home currency"

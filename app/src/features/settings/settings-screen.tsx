@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <RowGroup>
         <ListRow
           title="Privacy"
-          subtitle="What stays on your phone, and what leaves it"
+          subtitle="Your trips stay on your phone"
           leading={<IconBadge icon={Lock} tone="neutral" />}
           onPress={() => navigation.navigate('Privacy')}
         />
@@ -50,7 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         )}
         <ListRow
           title="Data credits"
-          subtitle="Where flights, maps and rates come from"
+          subtitle="Sources of flights, maps and rates"
           leading={<IconBadge icon={BookOpen} tone="neutral" />}
           onPress={() => navigation.navigate('Credits')}
         />

@@ -2,6 +2,7 @@ import { getClockReading, HOME_CITY } from '@airport/domain/cities';
 import { formatClockTime, formatDate } from '@airport/domain/time';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Moon from 'lucide-react-native/icons/moon';
+import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -50,9 +51,12 @@ export function WorldClockCard({ onPress }: { onPress: () => void }): ReactEleme
         <Text color="onHero">{`${homeClock.name} · ${formatDate(homeClock.localDateTime.slice(0, 10))}`}</Text>
         <View style={styles.cities}>
           {cityClocks.length === 0 && (
-            <Text weight="medium" color="onHero">
-              Add a city to compare times
-            </Text>
+            <View style={styles.city}>
+              <Icon icon={Plus} color="onHeroSecondary" size={16} />
+              <Text weight="medium" color="onHero" style={styles.cityName}>
+                Add a city to compare times
+              </Text>
+            </View>
           )}
           {cityClocks.map(({ id, name, localDateTime, isDaytime }) => (
             <View key={id} style={styles.city}>
