@@ -41,3 +41,22 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web draws a small switch with a fixed green thumb. These rules give it a phone's proportions. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(1) {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 27px !important;
+  height: 27px !important;
+  margin-left: 2px !important;
+  background: #fff !important;
+}
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-left: -29px !important;
+}

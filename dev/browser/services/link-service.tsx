@@ -5,6 +5,10 @@ import { dialogService } from './dialog-service';
 
 export const linkService: LinkService = {
   async openUrl(url) {
+    // Stands in for a tablet, which has no dialer.
+    if (url.startsWith('tel:') && localStorage.getItem('canDial') === 'false') {
+      throw new Error(`No app handles the URL (url=${url})`);
+    }
     const isConfirmed = await showOverlay({
       variant: 'sheet',
       title: 'Open link',
