@@ -44,10 +44,13 @@ export function TripItemRow({ item, todayDate }: { item: TripItem; todayDate: st
   const { use24h } = useSettings();
   const { editItem, deleteItem } = useItemActions(item);
   const { icon, tone } = ITEM_KINDS[item.kind];
+  const { title, subtitle } = describeItem(item, todayDate, use24h);
   return (
     <SwipeToDelete onDelete={deleteItem}>
       <ListRow
-        {...describeItem(item, todayDate, use24h)}
+        title={title}
+        subtitle={subtitle}
+        aria-label={`${title}, ${subtitle}`}
         {...createAccessibilityActions({ Delete: deleteItem })}
         leading={<IconBadge icon={icon} tone={tone} />}
         onPress={editItem}
