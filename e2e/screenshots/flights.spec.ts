@@ -15,6 +15,8 @@ const DETAIL_FLIGHT_IDS = {
   cancelled: 'AA585-PHL-STT-2027-01-10',
   diverted: 'DO920-SDQ-STT-2027-01-10',
   'no-live-data': '9K8651-STX-STT-2027-01-10',
+  'no-gate': 'DL1883-STT-JFK-2027-01-10',
+  'late-inbound': 'AA1554-STT-MIA-2027-01-10',
 };
 
 test('board', async ({ page, openApp, captureScreen }) => {

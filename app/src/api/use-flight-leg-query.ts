@@ -1,5 +1,10 @@
-import { HOME_AIRPORT } from '@airport/domain/airports';
-import { findBoardLeg, type FlightKey, type FlightLeg, createFlightId } from '@airport/domain/flights';
+import {
+  findBoardLeg,
+  type FlightKey,
+  type FlightLeg,
+  createFlightId,
+  usesHomeAirport,
+} from '@airport/domain/flights';
 import { useState } from 'react';
 
 import type { ApiQuery } from './use-api-query';
@@ -16,7 +21,7 @@ export interface FlightLegQuery extends ApiQuery<ObservedLeg> {
   isMissingFromFeed: boolean;
 }
 
-function selectNewest(observations: (ObservedLeg | undefined)[]): ObservedLeg | undefined {
+export function selectNewestObservation(observations: (ObservedLeg | undefined)[]): ObservedLeg | undefined {
   return observations
     .filter((observation) => observation !== undefined)
     .sort((first, second) => Date.parse(second.fetchedAt) - Date.parse(first.fetchedAt))[0];
@@ -28,12 +33,11 @@ export function useFlightLegQuery(
   { isEnabled = true, ...options }: FlightQueryOptions = {},
 ): FlightLegQuery {
   const flightId = createFlightId(key);
-  const usesHomeAirport = [key.originCode, key.destinationCode].includes(HOME_AIRPORT.code);
-  const boardQuery = useBoardQuery({ ...options, isEnabled: isEnabled && usesHomeAirport });
+  const boardQuery = useBoardQuery({ ...options, isEnabled: isEnabled && usesHomeAirport(key) });
   const board = boardQuery.data;
   const boardLeg = board && findBoardLeg(board.flights, key);
 
-  const isBoardPending = usesHomeAirport && !board && !boardQuery.hasFailed;
+  const isBoardPending = usesHomeAirport(key) && !board && !boardQuery.hasFailed;
   const lookupQuery = useFlightLookupQuery(key, {
     ...options,
     isEnabled: isEnabled && !boardLeg && !isBoardPending,
@@ -42,7 +46,7 @@ export function useFlightLegQuery(
   const lookupLeg = lookup?.legs.find((leg) => leg.id === flightId);
 
   const [lastObservation, setLastObservation] = useState<ObservedLeg>();
-  const observation = selectNewest([
+  const observation = selectNewestObservation([
     boardLeg && { leg: boardLeg, fetchedAt: board.fetchedAt },
     lookup && lookupLeg && { leg: lookupLeg, fetchedAt: lookup.fetchedAt },
     lastObservation?.leg.id === flightId ? lastObservation : undefined,

@@ -1,9 +1,14 @@
 import { type FlightLookup, flightLookupSchema } from '@airport/domain/flights';
+import { HOUR_MS } from '@airport/domain/time';
 
 import { useApiClient } from './api-client';
 import type { FlightLookupRequest } from './flights-api';
 import { type ApiQuery, useApiQuery } from './use-api-query';
 import { FLIGHT_REFRESH_INTERVAL_MS, type FlightQueryOptions } from './use-board-query';
+
+export function getLookupQueryKey({ flightNumber, departureDate }: FlightLookupRequest): string[] {
+  return ['flightLookup', flightNumber, departureDate];
+}
 
 export function useFlightLookupQuery(
   request: FlightLookupRequest,
@@ -11,11 +16,12 @@ export function useFlightLookupQuery(
 ): ApiQuery<FlightLookup> {
   const { flights } = useApiClient();
   return useApiQuery({
-    queryKey: ['flightLookup', request.flightNumber, request.departureDate],
+    queryKey: getLookupQueryKey(request),
     fetchData: () => flights.lookUpFlight(request),
     persistenceSchema: flightLookupSchema,
     failureMessage: isSilent ? undefined : 'Couldn’t look up the flight',
     refreshIntervalMs: isPolling ? FLIGHT_REFRESH_INTERVAL_MS : undefined,
+    staleTimeMs: isPolling ? undefined : HOUR_MS,
     isEnabled,
   });
 }

@@ -1,11 +1,13 @@
+import { type FlightKey, type FlightLeg, getFlightKey, parseFlightId } from '@airport/domain/flights';
+import { HOUR_MS } from '@airport/domain/time';
 import {
-  createFlightId,
-  type FlightKey,
-  type FlightLeg,
-  getFlightKey,
-  parseFlightId,
-} from '@airport/domain/flights';
-import { convertToEpochMs, HOUR_MS } from '@airport/domain/time';
+  type FlightSegment,
+  getArrivalMs,
+  getDepartureMs,
+  getSegmentFlightId,
+  getSegmentFlightKey,
+  type Trip,
+} from '@airport/domain/trips';
 import { eq } from 'drizzle-orm';
 
 import { useDatabaseQuery } from './database-hooks';
@@ -14,15 +16,13 @@ import { flightSegments, followedFlights, trips } from './schema';
 
 const MAX_LAYOVER_MS = 6 * HOUR_MS;
 
-type SegmentRow = typeof flightSegments.$inferSelect;
-
 /** A flight that the user takes. */
 export interface TripFlight {
-  trip: typeof trips.$inferSelect;
+  trip: Trip;
+  segment: FlightSegment;
   /** Made of the saved times alone, so it needs no connection. */
   leg: FlightLeg;
   departureMs: number;
-  checkInUrl: string | null;
   /** The traveler reaches its origin on an earlier flight of the trip, already checked in. */
   isConnection: boolean;
 }
@@ -36,26 +36,12 @@ export interface SavedFlight {
   tripFlight?: TripFlight;
 }
 
-function getDepartureMs(segment: SegmentRow): number {
-  return convertToEpochMs(segment.depart, segment.departTimeZone);
-}
-
-function getArrivalMs(segment: SegmentRow): number {
-  return convertToEpochMs(segment.arrive, segment.arriveTimeZone);
-}
-
-function convertSegmentToLeg(segment: SegmentRow): FlightLeg {
-  const departureDate = segment.depart.slice(0, 10);
+function convertSegmentToLeg(segment: FlightSegment): FlightLeg {
   return {
-    id: createFlightId({
-      flightNumber: segment.number,
-      originCode: segment.from,
-      destinationCode: segment.to,
-      departureDate,
-    }),
+    id: getSegmentFlightId(segment),
     number: segment.number,
     airline: segment.airline,
-    departureDate,
+    departureDate: getSegmentFlightKey(segment).departureDate,
     status: 'scheduled',
     hasLiveData: false,
     origin: {
@@ -73,7 +59,7 @@ function convertSegmentToLeg(segment: SegmentRow): FlightLeg {
   };
 }
 
-function isConnectingPair(inbound: SegmentRow, outbound: SegmentRow): boolean {
+function isConnectingPair(inbound: FlightSegment, outbound: FlightSegment): boolean {
   if (inbound.tripId !== outbound.tripId || inbound.to !== outbound.from) return false;
   const layoverMs = getDepartureMs(outbound) - getArrivalMs(inbound);
   // A return to the first origin is a day trip, for which the traveler leaves the airport.
@@ -92,7 +78,7 @@ export function listTripFlights(database: Database): TripFlight[] {
       trip,
       leg: convertSegmentToLeg(segment),
       departureMs: getDepartureMs(segment),
-      checkInUrl: segment.checkInUrl,
+      segment,
       isConnection: rows.some((row) => isConnectingPair(row.segment, segment)),
     }))
     .sort((first, second) => first.departureMs - second.departureMs);

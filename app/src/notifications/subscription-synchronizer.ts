@@ -80,7 +80,11 @@ export function createSubscriptionSynchronizer(
     try {
       await subscriptionsApi.putSubscription(convertToRequestBody(subscription));
     } catch (error) {
-      return classifyFailure(error);
+      const failure = classifyFailure(error);
+      // A refusal proves that the server does not hold the subscription, even if it once confirmed it.
+      if (failure !== 'failed')
+        writeDatabase((transaction) => deleteConfirmedSubscription(transaction, subscription));
+      return failure;
     }
     writeDatabase((transaction) => saveConfirmedSubscription(transaction, subscription));
     return undefined;

@@ -33,6 +33,10 @@ export function getFlightKey(leg: FlightLeg): FlightKey {
   };
 }
 
+export function usesHomeAirport({ originCode, destinationCode }: FlightKey): boolean {
+  return originCode === HOME_AIRPORT.code || destinationCode === HOME_AIRPORT.code;
+}
+
 /** Presents `leg` under `flightNumber`, the number on the traveler's ticket; its own number becomes a codeshare. */
 export function renumberLeg(leg: FlightLeg, flightNumber: string): FlightLeg {
   if (leg.number === flightNumber) return leg;

@@ -22,6 +22,8 @@ export interface FlightConclusion {
 
 interface ConclusionContext extends StatusContext {
   use24h: boolean;
+  /** The end to count down to before the departure. Defaults to `getPrimarySide`. */
+  side?: LegSide;
 }
 
 function joinParts(parts: (string | false | undefined)[]): string {
@@ -84,7 +86,7 @@ function getAirborneConclusion(leg: FlightLeg, context: ConclusionContext): Flig
 }
 
 function getUpcomingConclusion(leg: FlightLeg, context: ConclusionContext): FlightConclusion {
-  const side = getPrimarySide(leg);
+  const side = context.side ?? getPrimarySide(leg);
   const { origin } = leg;
   const { label, tone } = getFlightStatusLabel(leg, side, context);
   if (side === 'destination' && isArrivalTimeOutdated(leg)) {

@@ -1,28 +1,46 @@
-import { type FlightKey, formatFlightNumber, isDataRecent, parseFlightId } from '@airport/domain/flights';
+import {
+  createFlightId,
+  type FlightKey,
+  formatFlightNumber,
+  isDataRecent,
+  isFlightNear,
+  isLegOver,
+  parseFlightId,
+  usesHomeAirport,
+} from '@airport/domain/flights';
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
+import Luggage from 'lucide-react-native/icons/luggage';
 import Radar from 'lucide-react-native/icons/radar';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useFlightLegQuery } from '../../api/use-flight-leg-query';
+import { type FlightLegQuery, useFlightLegQuery } from '../../api/use-flight-leg-query';
 import { Button } from '../../components/button';
 import { FactCard } from '../../components/fact-card';
 import { DataAgeNotice, isQueryCurrent } from '../../components/flights/data-age-notice';
 import { getFlightConclusion } from '../../components/flights/flight-conclusion';
 import { FlightNotFound } from '../../components/flights/flight-not-found';
 import { FlightsPlaceholder } from '../../components/flights/flights-placeholder';
+import { LateInboundNotice } from '../../components/flights/late-inbound-notice';
 import { IconButton } from '../../components/icon-button';
 import { Notice } from '../../components/notice';
 import { RefreshControl } from '../../components/refresh-control';
 import { ScrollScreen } from '../../components/screen';
+import { AddToTripButton } from '../../components/trips/add-to-trip-button';
+import { WeatherRow } from '../../components/weather/weather-row';
+import { useSavedFlights } from '../../database/saved-flight-repository';
 import { useSettings } from '../../database/use-settings';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { useNowMs } from '../../hooks/use-now-ms';
 import type { ScreenProps } from '../../navigation/route-types';
 import { usePlatformServices } from '../../platform/platform-context';
+import { spacing } from '../../theme/metrics';
 import { getFlightFacts } from './flight-facts';
 import { createFlightShareText } from './flight-share-text';
 import { FlightSummaryCard } from './flight-summary-card';
+import { FollowFlightCard } from './follow-flight-card';
 import { UpdatedLabel } from './updated-label';
 
 function ShareButton({ text }: { text: string }): ReactElement {
@@ -35,11 +53,31 @@ function ShareButton({ text }: { text: string }): ReactElement {
   return <IconButton icon={Share} accessibilityLabel="Share flight status" onPress={shareStatus} />;
 }
 
+/** Says why the leg on screen may not be current. */
+function SourceNotice({ legQuery, nowMs }: { legQuery: FlightLegQuery; nowMs: number }): ReactElement {
+  if (!legQuery.data) {
+    return (
+      <Notice
+        icon={Luggage}
+        tone="neutral"
+        message="No live status yet. Showing the times saved in your trip."
+      />
+    );
+  }
+  if (legQuery.isMissingFromFeed) {
+    return <Notice icon={Info} message="This flight is no longer listed. This is its last known status." />;
+  }
+  return <DataAgeNotice query={legQuery} nowMs={nowMs} subject="status" />;
+}
+
 function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
   const navigation = useNavigation();
   const legQuery = useFlightLegQuery(flightKey);
   const nowMs = useNowMs();
   const { use24h } = useSettings();
+  const { isNarrow } = useCompactLayout();
+  const flightId = createFlightId(flightKey);
+  const savedFlight = useSavedFlights().find(({ id }) => id === flightId);
   const shareText = legQuery.data && createFlightShareText(legQuery.data, nowMs, use24h);
 
   useLayoutEffect(() => {
@@ -49,9 +87,12 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
     });
   }, [navigation, flightKey.flightNumber, shareText]);
 
-  if (!legQuery.data) {
+  const followCard = <FollowFlightCard flightId={flightId} savedFlight={savedFlight} />;
+  const leg = legQuery.data?.leg ?? savedFlight?.tripFlight?.leg;
+  if (!leg) {
     return (
       <ScrollScreen>
+        {savedFlight?.isFollowed && followCard}
         {legQuery.isMissingFromFeed ? (
           <FlightNotFound />
         ) : (
@@ -61,26 +102,30 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
     );
   }
 
-  const { leg, fetchedAt } = legQuery.data;
-  const isRecent = isDataRecent(fetchedAt, nowMs) && !legQuery.isMissingFromFeed;
+  const fetchedAt = legQuery.data?.fetchedAt;
+  const isRecent = fetchedAt !== undefined && isDataRecent(fetchedAt, nowMs) && !legQuery.isMissingFromFeed;
+  const canChange = leg.status !== 'landed' && !isLegOver(leg, nowMs);
   return (
     <ScrollScreen refreshControl={<RefreshControl onRefresh={legQuery.refresh} />}>
-      {legQuery.isMissingFromFeed ? (
-        <Notice icon={Info} message="This flight is no longer listed. This is its last known status." />
-      ) : (
-        <DataAgeNotice query={legQuery} nowMs={nowMs} subject="status" />
-      )}
+      <SourceNotice legQuery={legQuery} nowMs={nowMs} />
       <FlightSummaryCard
         leg={leg}
         conclusion={getFlightConclusion(leg, { nowMs, isRecent, use24h })}
         nowMs={nowMs}
       />
-      <Button
-        label="Track"
-        icon={Radar}
-        onPress={() => navigation.navigate('Tracker', { flightId: leg.id })}
-      />
-      <FactCard facts={getFlightFacts(leg)} />
+      <LateInboundNotice leg={leg} />
+      <View style={[styles.actions, !isNarrow && styles.actionRow]}>
+        <Button
+          label="Track"
+          icon={Radar}
+          style={styles.action}
+          onPress={() => navigation.navigate('Tracker', { flightId })}
+        />
+        <AddToTripButton leg={leg} style={styles.action} />
+      </View>
+      {legQuery.data && <FactCard facts={getFlightFacts(leg)} />}
+      {(canChange || savedFlight?.isFollowed) && followCard}
+      {usesHomeAirport(flightKey) && isFlightNear(flightKey, nowMs) && <WeatherRow />}
       {isRecent && isQueryCurrent(legQuery, nowMs) && <UpdatedLabel fetchedAt={fetchedAt} nowMs={nowMs} />}
     </ScrollScreen>
   );
@@ -90,3 +135,9 @@ export function FlightDetailScreen({ route }: ScreenProps<'FlightDetail'>): Reac
   const flightKey = parseFlightId(route.params.flightId);
   return flightKey ? <FlightDetail flightKey={flightKey} /> : <FlightNotFound />;
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  actionRow: { flexDirection: 'row' },
+  action: { flexGrow: 1 },
+});

@@ -93,6 +93,7 @@ export function FeatureTiles(): ReactElement {
       {tiles.map(({ label, icon, tone, openFeature }) => (
         <Touchable
           key={label}
+          aria-label={label}
           onPress={openFeature}
           style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
         >

@@ -4,12 +4,15 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRatesQuery } from '../../api/use-rates-query';
+import { AdSlot } from '../../components/ad-slot';
 import { screenStyles } from '../../components/screen';
+import { WeatherWarningBanner } from '../../components/weather/weather-warning-banner';
 import { spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { FeatureTiles } from './feature-tiles';
 import { HEADER_OVERLAP, HomeHeader } from './home-header';
-import { NextMovementsCard } from './next-movements-card';
+import { SavedFlightsSection } from './saved-flights-section';
 
 const OVERSCROLL_HEIGHT = 600;
 
@@ -18,6 +21,8 @@ export function HomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
+  // Prefetches the rates, so that the converter works when it is first opened offline.
+  useRatesQuery({ isSilent: true });
   return (
     <View style={screenStyles.fill}>
       {isFocused && <StatusBar style="light" />}
@@ -28,10 +33,12 @@ export function HomeScreen(): ReactElement {
         <View style={[styles.sky, styles.overscroll]} />
         <HomeHeader />
         <View style={[screenStyles.listContent, styles.content]}>
-          <NextMovementsCard />
+          <WeatherWarningBanner />
+          <SavedFlightsSection />
           <FeatureTiles />
         </View>
       </ScrollView>
+      <AdSlot />
       {isScrolled && <View style={[styles.sky, { top: 0, height: insets.top }]} />}
     </View>
   );

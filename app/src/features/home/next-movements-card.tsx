@@ -9,17 +9,19 @@ import {
 } from '@airport/domain/flights';
 import { formatAge } from '@airport/domain/time';
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBoardQuery } from '../../api/use-board-query';
 import { RowGroup } from '../../components/card';
 import { isQueryCurrent } from '../../components/flights/data-age-notice';
 import { FlightRow, getBoardStatusLabel } from '../../components/flights/flight-row';
+import { IconBadge } from '../../components/icon-badge';
+import { ListRow } from '../../components/list-row';
 import { SkeletonRows } from '../../components/skeleton-rows';
-import { Text } from '../../components/text';
 import { useNowMs } from '../../hooks/use-now-ms';
-import { spacing } from '../../theme/metrics';
+import { CardHeading } from './card-heading';
 
 const HEADINGS = { arr: 'Next arrival', dep: 'Next departure' };
 
@@ -32,46 +34,45 @@ function findNextFlight(board: Board, direction: FlightDirection, nowMs: number)
     .sort((first, second) => getLatestTimeMs(first) - getLatestTimeMs(second))[0];
 }
 
-/** The airport's next arrival and next departure. Renders nothing when the board has neither. */
-export function NextMovementsCard(): ReactElement | null {
+/** For a user without a saved flight: the airport's next arrival and departure, and a way to add a flight. */
+export function NextMovementsCard(): ReactElement {
   const navigation = useNavigation();
   const boardQuery = useBoardQuery();
   const nowMs = useNowMs();
   const board = boardQuery.data;
 
-  if (!board) {
-    return boardQuery.isOffline || boardQuery.hasFailed ? null : (
-      <SkeletonRows accessibilityLabel="Loading flights" rowCount={2} />
+  if (!board && !boardQuery.isOffline && !boardQuery.hasFailed) {
+    return <SkeletonRows accessibilityLabel="Loading flights" rowCount={3} />;
+  }
+
+  function renderMovement(direction: FlightDirection): ReactElement | null {
+    const flight = board && findNextFlight(board, direction, nowMs);
+    if (!flight) return null;
+    const ageSuffix = isQueryCurrent(boardQuery, nowMs)
+      ? ''
+      : ` · updated ${formatAge(nowMs - Date.parse(board.fetchedAt))}`;
+    return (
+      <View>
+        <CardHeading title={HEADINGS[direction] + ageSuffix} />
+        <FlightRow
+          flight={flight}
+          {...getBoardStatusLabel(flight, { nowMs, isRecent: isDataRecent(board.fetchedAt, nowMs) })}
+          onPress={(flightId) => navigation.navigate('FlightDetail', { flightId })}
+        />
+      </View>
     );
   }
 
-  const flights = [findNextFlight(board, 'arr', nowMs), findNextFlight(board, 'dep', nowMs)].filter(
-    (flight) => flight !== undefined,
-  );
-  if (flights.length === 0) return null;
-
-  const statusContext = { nowMs, isRecent: isDataRecent(board.fetchedAt, nowMs) };
-  const ageSuffix = isQueryCurrent(boardQuery, nowMs)
-    ? ''
-    : ` · updated ${formatAge(nowMs - Date.parse(board.fetchedAt))}`;
   return (
     <RowGroup>
-      {flights.map((flight) => (
-        <View key={flight.id}>
-          <Text variant="overline" color="textSecondary" style={styles.heading}>
-            {HEADINGS[flight.direction] + ageSuffix}
-          </Text>
-          <FlightRow
-            flight={flight}
-            {...getBoardStatusLabel(flight, statusContext)}
-            onPress={(flightId) => navigation.navigate('FlightDetail', { flightId })}
-          />
-        </View>
-      ))}
+      {renderMovement('arr')}
+      {renderMovement('dep')}
+      <ListRow
+        title="Add a flight"
+        subtitle="See when to check in and leave"
+        leading={<IconBadge icon={Plus} />}
+        onPress={() => navigation.navigate('FlightEditor')}
+      />
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: -6 },
-});
