@@ -1,3 +1,4 @@
+import type { Board } from '@airport/domain/flights';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../harness/fixtures';
@@ -12,7 +13,6 @@ const TRIP_PHASES = {
   'in-the-air': ['UA1328-IAD-STT-2027-01-10', 'Lands in'],
   landed: ['DL1850-ATL-STT-2027-01-10', 'Bags on belt'],
   delayed: ['AA1186-STT-DFW-2027-01-10', 'Delayed 50 min'],
-  'delayed-before-leaving': ['UA2208-STT-IAH-2027-01-11', 'Still leave by'],
   cancelled: ['AA1764-STT-PHL-2027-01-10', 'Cancelled'],
   'late-inbound': ['AA1554-STT-MIA-2027-01-10', 'Departs in'],
 } as const;
@@ -52,6 +52,21 @@ for (const [phase, [flightId, expectedText]] of Object.entries(TRIP_PHASES)) {
     await captureScreen(`home-${phase}`, { includeNarrow: NARROW_PHASES.includes(phase) });
   });
 }
+
+test('next flight, delayed before the time to leave', async ({ page, openApp, stubApi, captureScreen }) => {
+  const flightId = 'B61135-STT-SJU-2027-01-10';
+  stubApi<Board>('/flights', (board) => ({
+    ...board,
+    flights: board.flights.map((flight) =>
+      flight.id === flightId ? { ...flight, estimated: '2027-01-10T23:55:00Z' } : flight,
+    ),
+  }));
+  await openApp(`/flights/${flightId}`);
+  await addToTrip(page);
+  await openApp();
+  await expect(page.getByTestId('next-flight-card')).toContainText('Still leave by 3:10 PM');
+  await captureScreen('home-delayed-before-leaving');
+});
 
 test('followed flights', async ({ page, openApp, captureScreen }) => {
   await page.addInitScript(() => localStorage.setItem('notificationPermission', 'granted'));

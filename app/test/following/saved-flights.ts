@@ -1,6 +1,5 @@
-import type { FlightSegment, Trip } from '@airport/domain/trips';
-
 import type { Flight } from '@airport/domain/flights';
+import type { FlightSegment, Trip } from '@airport/domain/trips';
 
 import { buildFlight } from '../../../domain/test/builders';
 import { type Database, openDatabase } from '../../src/database/open-database';

@@ -179,6 +179,24 @@ describe('the choice of the next flight', () => {
     },
   );
 
+  it('takes the followed arrival that lands first', async () => {
+    const longFlight = buildFlight({
+      number: 'AA1',
+      scheduled: '2027-01-10T18:00:00Z',
+      otherAirport: { scheduled: '2027-01-10T12:00:00Z' },
+    });
+    const flight = await selectNextFlight({
+      now: '2027-01-10T17:00:00Z',
+      seedDatabase: (database) => {
+        followArrival(database);
+        setFlightFollowed(database, longFlight.id, true);
+      },
+      flights: [longFlight, buildFlight()],
+    });
+
+    expect(flight?.leg.number).toBe('AA943');
+  });
+
   it('moves to the connection once the first flight has landed', async () => {
     const flight = await selectNextFlight({
       now: '2027-01-10T17:35:00Z',

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../time';
 import { HOME_AIRPORT } from '../airports';
+import { MINUTE_MS } from '../time';
 import type { Flight, FlightLeg } from './flight-schemas';
 import { DELAY_THRESHOLD_MINUTES, getLatestTimeMs } from './flight-status';
 

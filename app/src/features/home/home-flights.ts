@@ -10,7 +10,7 @@ import { convertToLocalDate, formatDate, getRelativeDayName, HOUR_MS } from '@ai
 
 import type { ObservedLeg } from '../../api/use-flight-leg-query';
 import type { LegSide } from '../../components/flights/endpoint-times';
-import { getFlightStatusLabel } from '../../components/flights/flight-status-label';
+import { getFlightStatusLabel, getPrimarySide } from '../../components/flights/flight-status-label';
 import type { StatusLabel } from '../../components/status-pill';
 import type { SavedFlight } from '../../database/saved-flight-repository';
 
@@ -42,8 +42,9 @@ function resolveFlight(
   return tripFlight && { ...savedFlight, leg: tripFlight.leg };
 }
 
-function getStartMs({ leg }: HomeFlight): number {
-  return getLatestTimeMs(leg.origin) ?? getLatestTimeMs(leg.destination) ?? Date.parse(leg.departureDate);
+/** Returns when the user is needed: the departure of an own flight, or the arrival of one that they meet. */
+function getEventMs({ leg, tripFlight }: HomeFlight): number {
+  return getLatestTimeMs(leg[tripFlight ? 'origin' : getPrimarySide(leg)]) ?? Date.parse(leg.departureDate);
 }
 
 function hasArrived({ leg }: HomeFlight, nowMs: number): boolean {
@@ -64,10 +65,10 @@ export function selectHomeFlights(
   const currentFlights = resolvedFlights
     .filter((flight) => flight !== undefined)
     .filter((flight) => !isLegOver(flight.leg, nowMs))
-    .sort((first, second) => getStartMs(first) - getStartMs(second));
+    .sort((first, second) => getEventMs(first) - getEventMs(second));
   const ownFlight = currentFlights.find(
     (flight) =>
-      flight.tripFlight && !hasArrived(flight, nowMs) && getStartMs(flight) - nowMs < OWN_FLIGHT_PRIORITY_MS,
+      flight.tripFlight && !hasArrived(flight, nowMs) && getEventMs(flight) - nowMs < OWN_FLIGHT_PRIORITY_MS,
   );
   const nextFlight = ownFlight ?? currentFlights[0];
   return {

@@ -12,6 +12,7 @@ import { IslandScene } from '../../components/island-scene';
 import { Text } from '../../components/text';
 import { useCurrentWeather } from '../../components/weather/use-current-weather';
 import { useSettings } from '../../database/use-settings';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { useNowMs } from '../../hooks/use-now-ms';
 import { spacing } from '../../theme/metrics';
 import { HeroChip } from './hero-chip';
@@ -26,7 +27,9 @@ export function HomeHeader(): ReactElement {
   const nowMs = useNowMs();
   const { use24h } = useSettings();
   const { code, icao, city, region, name, tz } = HOME_AIRPORT;
-  const localTime = `${formatClockTime(convertToLocalDateTime(nowMs, tz), use24h)} ${getTimeZoneAbbreviation(tz, nowMs)}`;
+  const { isNarrow } = useCompactLayout();
+  const clockTime = formatClockTime(convertToLocalDateTime(nowMs, tz), use24h);
+  const localTime = `${clockTime} ${getTimeZoneAbbreviation(tz, nowMs)}`;
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
       <IslandScene seaHeight={HEADER_OVERLAP - spacing.xs} />
@@ -47,7 +50,11 @@ export function HomeHeader(): ReactElement {
         {name}
       </Text>
       <View style={styles.chips}>
-        <HeroChip icon={Clock} label={localTime} accessibilityLabel={`Local time ${localTime}`} />
+        <HeroChip
+          icon={Clock}
+          label={isNarrow ? clockTime : localTime}
+          accessibilityLabel={`Local time ${localTime}`}
+        />
         {weather && <HeroChip {...weather} />}
       </View>
     </View>

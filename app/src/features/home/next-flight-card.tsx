@@ -10,6 +10,7 @@ import { StatusPill } from '../../components/status-pill';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { useSettings } from '../../database/use-settings';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { TONE_COLORS } from '../../theme/colors';
 import { radii, shadows, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
@@ -28,10 +29,12 @@ export function NextFlightCard({ flight, nowMs }: { flight: HomeFlight; nowMs: n
   const styles = useStyles();
   const navigation = useNavigation();
   const { use24h } = useSettings();
+  const { isNarrow } = useCompactLayout();
   const { leg, fetchedAt } = flight;
   const { headline, detail, tone, side, action, gate } = getFlightPhase(flight, { nowMs, use24h });
   const status = getHomeStatusLabel(flight, side, nowMs);
-  const title = `${flight.tripFlight ? 'Your next flight' : 'Following'} · ${formatFlightNumber(leg.number)}`;
+  const ownFlightLabel = isNarrow ? 'Your flight' : 'Your next flight';
+  const title = `${flight.tripFlight ? ownFlightLabel : 'Following'} · ${formatFlightNumber(leg.number)}`;
   const isOutdated = fetchedAt && isFlightNear(leg, nowMs) && !isObservationRecent(flight, nowMs);
   const ageText = isOutdated ? `Updated ${formatAge(nowMs - Date.parse(fetchedAt))}` : undefined;
   const accessibilityLabel = [
@@ -65,7 +68,7 @@ export function NextFlightCard({ flight, nowMs }: { flight: HomeFlight; nowMs: n
         <View style={styles.phase}>
           <View style={styles.row}>
             <Text
-              variant="title"
+              variant={isNarrow ? 'headline' : 'title'}
               color={tone === 'warning' || tone === 'danger' ? TONE_COLORS[tone].foreground : 'text'}
               style={styles.headline}
             >
