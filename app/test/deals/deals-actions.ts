@@ -2,7 +2,7 @@ import type { FareOffer } from '@airport/domain/fares';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeApiClient } from '../fakes/fake-api-client';
-import { confirmPicker, DEFAULT_NOW, press, renderApp } from '../render-app';
+import { advanceTime, confirmPicker, DEFAULT_NOW, press, renderApp } from '../render-app';
 
 export const LIVE_SEARCH_URL =
   'https://skyscanner.net/g/referrals/v1/flights/day-view/?origin=STT&destination=MIA&outboundDate=2027-01-11&adultsv2=1';
@@ -55,10 +55,10 @@ export async function chooseDate(fieldLabel: 'Depart' | 'Return (optional)', dat
 export async function searchMiami() {
   await press('Miami');
   await press('Search fares');
+  // Validation is asynchronous, so the request starts only after the press has finished.
+  await advanceTime(50);
 }
 
 export function getOfferLabels(): string[] {
-  return screen
-    .queryAllByTestId('fare-offer')
-    .map((offer) => offer.props.accessibilityLabel ?? offer.props['aria-label']);
+  return screen.queryAllByTestId('fare-offer').map((offer) => offer.props['aria-label']);
 }
