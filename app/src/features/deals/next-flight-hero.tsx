@@ -36,7 +36,7 @@ export function NextFlightHero({ flight, nowMs }: { flight: Flight; nowMs: numbe
         <Text color="onHero">{`${formatFlightNumber(flight.number)} · Seats not confirmed`}</Text>
         {isWithinAdvisedTime && (
           <Text variant="caption" color="onHeroSecondary" style={styles.advice}>
-            {`It will be tight. You clear customs before boarding, and the airport advises arriving ${ADVISED_ARRIVAL_HOURS} hours early.`}
+            {`It may be tight. You clear customs before boarding, and the airport advises arriving ${ADVISED_ARRIVAL_HOURS} hours early.`}
           </Text>
         )}
       </View>

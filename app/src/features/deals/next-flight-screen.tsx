@@ -1,10 +1,8 @@
 import { selectNextFlights } from '@airport/domain/fares';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useBoardQuery } from '../../api/use-board-query';
-import { Button } from '../../components/button';
 import { GroupedRow } from '../../components/card';
 import { Chip, ChipRow } from '../../components/chip';
 import { DataAgeNotice } from '../../components/flights/data-age-notice';
@@ -14,14 +12,14 @@ import { screenStyles, ScrollScreen } from '../../components/screen';
 import { SectionHeader } from '../../components/section-header';
 import { Text } from '../../components/text';
 import { useNowMs } from '../../hooks/use-now-ms';
-import type { ScreenProps } from '../../navigation/route-types';
 import { spacing } from '../../theme/metrics';
+import { LaterDatesButton } from './later-dates-button';
 import { NeedsConnection } from './needs-connection';
 import { NextFlightRow } from './next-flight-row';
 import { type Destination, groupNextFlights, listDestinations } from './next-flight-sections';
 import { NextFlightSummary } from './next-flight-summary';
 
-export function NextFlightScreen({ navigation }: ScreenProps<'NextFlight'>): ReactElement {
+export function NextFlightScreen(): ReactElement {
   const [destination, setDestination] = useState<Destination>();
   const boardQuery = useBoardQuery();
   const nowMs = useNowMs();
@@ -52,6 +50,7 @@ export function NextFlightScreen({ navigation }: ScreenProps<'NextFlight'>): Rea
       stickySectionHeadersEnabled={false}
       contentContainerStyle={screenStyles.listContent}
       refreshControl={<RefreshControl onRefresh={boardQuery.refresh} />}
+      ListHeaderComponentStyle={!firstFlight && styles.expanded}
       ListHeaderComponent={
         <View style={styles.header}>
           {destinations.length > 0 && (
@@ -68,7 +67,7 @@ export function NextFlightScreen({ navigation }: ScreenProps<'NextFlight'>): Rea
             </ChipRow>
           )}
           <DataAgeNotice query={boardQuery} nowMs={nowMs} subject="flights" />
-          <NextFlightSummary flight={firstFlight} destinationName={destination?.name} nowMs={nowMs} />
+          <NextFlightSummary flight={firstFlight} destination={destination} nowMs={nowMs} />
         </View>
       }
       renderSectionHeader={({ section }) => (
@@ -82,24 +81,22 @@ export function NextFlightScreen({ navigation }: ScreenProps<'NextFlight'>): Rea
         </GroupedRow>
       )}
       ListFooterComponent={
-        <View style={styles.footer}>
-          <Button
-            label="Search later dates"
-            icon={CalendarSearch}
-            variant={firstFlight ? 'secondary' : 'primary'}
-            onPress={() => navigation.navigate('Deals', { destinationCode: destination?.code })}
-          />
-          <Text variant="caption" color="textSecondary" align="center">
-            This is the airport’s timetable. The seller confirms seats and prices.
-          </Text>
-        </View>
+        firstFlight && (
+          <View style={styles.footer}>
+            <LaterDatesButton destinationCode={destination?.code} variant="secondary" />
+            <Text variant="caption" color="textSecondary" align="center">
+              Timetable only. The seller confirms seats and prices.
+            </Text>
+          </View>
+        )
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingTop: spacing.xs },
+  expanded: { flexGrow: 1 },
+  header: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.xs },
   sectionHeader: { paddingVertical: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.lg },
 });

@@ -46,12 +46,19 @@ export function groupNextFlights(
   return { firstFlight, sections: [...daySections, tooCloseSection].filter(({ data }) => data.length > 0) };
 }
 
-/** Returns each destination once, in the order of `flights`. The code tells apart two airports of one city. */
+/** Returns each destination once, the most served first. The code distinguishes two airports of one city. */
 export function listDestinations(flights: Flight[]): Destination[] {
   const cityByCode = new Map(flights.map((flight) => [flight.otherCode, flight.otherCity]));
   const cities = [...cityByCode.values()];
-  return [...cityByCode].map(([code, city]) => ({
-    code,
-    name: cities.indexOf(city) === cities.lastIndexOf(city) ? city : `${city} ${code}`,
-  }));
+
+  function countFlights({ code }: Destination): number {
+    return flights.filter((flight) => flight.otherCode === code).length;
+  }
+
+  return [...cityByCode]
+    .map(([code, city]) => ({
+      code,
+      name: cities.indexOf(city) === cities.lastIndexOf(city) ? city : `${city} ${code}`,
+    }))
+    .sort((first, second) => countFlights(second) - countFlights(first));
 }

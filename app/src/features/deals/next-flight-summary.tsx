@@ -8,28 +8,31 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/notice';
 import { StateView } from '../../components/state-view';
 import { useSettings } from '../../database/use-settings';
+import { LaterDatesButton } from './later-dates-button';
 import { NextFlightHero } from './next-flight-hero';
-import { getLocalDepartureDate, getLocalDepartureTime } from './next-flight-sections';
+import { type Destination, getLocalDepartureDate, getLocalDepartureTime } from './next-flight-sections';
 
 const EVENING_START_TIME = '17:00';
 
 interface NextFlightSummaryProps {
   /** The first flight that can still be caught. */
   flight?: Flight;
-  destinationName?: string;
+  destination?: Destination;
   nowMs: number;
 }
 
-export function NextFlightSummary({ flight, destinationName, nowMs }: NextFlightSummaryProps): ReactElement {
+export function NextFlightSummary({ flight, destination, nowMs }: NextFlightSummaryProps): ReactElement {
   const { use24h } = useSettings();
-  const flightsText = destinationName ? `flights to ${destinationName}` : 'flights';
+  const flightsText = destination ? `flights to ${destination.name}` : 'flights';
   if (!flight) {
     return (
       <StateView
         icon={PlaneTakeoff}
         title={`No ${flightsText} to catch`}
-        message="The timetable covers less than a day. Search fares for a later date or a connection."
-      />
+        message="The timetable covers less than a day. Try a later date or a connection."
+      >
+        <LaterDatesButton destinationCode={destination?.code} variant="primary" />
+      </StateView>
     );
   }
 
