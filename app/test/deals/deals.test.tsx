@@ -143,6 +143,25 @@ describe('results', () => {
     expect(screen.getByText('Tue, Jan 12')).toBeOnTheScreen();
   });
 
+  it('shows no chart price for a date without offers', async () => {
+    const { fares } = await renderDeals();
+    fares.searchFares.mockResolvedValue(buildFareResults([]));
+
+    await searchMiami();
+
+    expect(screen.getByLabelText('Monday, January 11, no fare known')).toBeOnTheScreen();
+  });
+
+  it('shows offers while the chart is still loading', async () => {
+    const { fares } = await renderDeals();
+    fares.getNearbyFares.mockReturnValue(new Promise(() => {}));
+
+    await searchMiami();
+
+    expect(getOfferLabels()).toHaveLength(1);
+    expect(screen.getByText('Checking nearby dates')).toBeOnTheScreen();
+  });
+
   it('says when a search exceeds 10 s', async () => {
     const { fares } = await renderDeals();
     fares.searchFares.mockReturnValue(new Promise(() => {}));

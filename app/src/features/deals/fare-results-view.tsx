@@ -9,7 +9,7 @@ import { spacing } from '../../theme/metrics';
 import { FareOfferCard } from './fare-offer-card';
 import { FaresPlaceholder } from './fares-placeholder';
 import { LiveSearchButton } from './live-search-button';
-import { type NearbyDate, NearbyDatesChart } from './nearby-dates-chart';
+import { type NearbyDate, NearbyDatesChart, NearbyDatesPlaceholder } from './nearby-dates-chart';
 import { NeedsConnection } from './needs-connection';
 import { OffersHeader } from './offers-header';
 import { SearchSummaryCard } from './search-summary-card';
@@ -25,7 +25,7 @@ export function FareResultsView({ submittedSearch, onEdit }: FareResultsViewProp
   const [search, setSearch] = useState(submittedSearch);
   const fareQuery = useFareQuery(search);
   // The chart keeps the submitted dates, so selecting a bar neither moves the bars nor requests them again.
-  const nearbyFares = useNearbyFaresQuery(submittedSearch).data;
+  const { data: nearbyFares, isPending: isChartPending } = useNearbyFaresQuery(submittedSearch);
   const offers = fareQuery.data?.offers ?? [];
   const lowestOffer = offers[0];
   const { displayCurrency, formatPrice } = useFarePriceFormat(lowestOffer?.currency ?? 'USD');
@@ -60,11 +60,12 @@ export function FareResultsView({ submittedSearch, onEdit }: FareResultsViewProp
       ListHeaderComponent={
         <View style={styles.header}>
           <SearchSummaryCard search={search} onEdit={() => onEdit(search)} />
+          {isChartPending && lowestOffer && <NearbyDatesPlaceholder />}
           {nearbyFares && (
             <NearbyDatesChart
               nearbyFares={nearbyFares}
               selectedDate={search.departureDate}
-              selectedPrice={lowestOffer?.price}
+              selectedPrice={fareQuery.data ? (lowestOffer?.price ?? null) : undefined}
               onSelect={selectDate}
             />
           )}

@@ -1,7 +1,7 @@
 import type { NearbyFares } from '@airport/domain/fares';
 import { formatDate } from '@airport/domain/time';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
@@ -9,9 +9,10 @@ import { Touchable } from '../../components/touchable';
 import { playHaptic } from '../../platform/haptics';
 import type { ColorName } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
-import { createStyleHook } from '../../theme/theme';
+import { createStyleHook, useTheme } from '../../theme/theme';
 import { useFarePriceFormat } from './use-fare-price-format';
 
+const CHART_HEIGHT = 120;
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 10;
 
@@ -20,8 +21,8 @@ export type NearbyDate = NearbyFares['dates'][number];
 interface NearbyDatesChartProps {
   nearbyFares: NearbyFares;
   selectedDate: string;
-  /** The lowest offer of `selectedDate`. It replaces the chart's estimate, so the chart agrees with the list. */
-  selectedPrice?: number;
+  /** The lowest offer of `selectedDate`, or null if it has none. It replaces the estimate, so chart and list agree. */
+  selectedPrice?: number | null;
   onSelect: (date: NearbyDate) => void;
 }
 
@@ -30,7 +31,9 @@ export function NearbyDatesChart(props: NearbyDatesChartProps): ReactElement | n
   const styles = useStyles();
   const { formatPrice } = useFarePriceFormat(nearbyFares.currency);
   const dates = nearbyFares.dates.map((date) =>
-    date.departureDate === selectedDate ? { ...date, price: selectedPrice ?? date.price } : date,
+    date.departureDate === selectedDate && selectedPrice !== undefined
+      ? { ...date, price: selectedPrice }
+      : date,
   );
   const prices = dates.flatMap((date) => date.price ?? []);
   if (prices.length === 0) return null;
@@ -83,8 +86,23 @@ export function NearbyDatesChart(props: NearbyDatesChartProps): ReactElement | n
   );
 }
 
+/** Reserves the chart's height, so that a late chart does not move the Book buttons. */
+export function NearbyDatesPlaceholder(): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Card style={styles.placeholder}>
+      <ActivityIndicator color={colors.textSecondary} />
+      <Text variant="caption" color="textSecondary">
+        Checking nearby dates
+      </Text>
+    </Card>
+  );
+}
+
 const useStyles = createStyleHook((colors) => ({
-  card: { paddingHorizontal: 0, paddingVertical: spacing.md },
+  placeholder: { minHeight: CHART_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  card: { minHeight: CHART_HEIGHT, paddingHorizontal: 0, paddingVertical: spacing.md },
   columns: { flexGrow: 1, paddingHorizontal: spacing.sm },
   column: {
     flexGrow: 1,
