@@ -75,6 +75,7 @@ it('keeps a warning when the server cannot read the warnings', async () => {
 it('drops a cached warning once it has ended', async () => {
   const { setOnline } = await renderWeather();
   await setOnline(false);
+  expect(screen.getByText('Tropical Storm Warning')).toBeOnTheScreen();
 
   await advanceTime(31 * MINUTE_MS);
 
