@@ -1,7 +1,9 @@
+import type { FareSearch } from '@airport/domain/fares';
 import { MINUTE_MS } from '@airport/domain/time';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../src/api/api-error';
+import { DealsScreen } from '../../src/features/deals/deals-screen';
 import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
 import { advanceTime, openTab, press, setAppState } from '../render-app';
@@ -64,6 +66,32 @@ describe('form', () => {
     await setOnline(true);
 
     expect(screen.getByText('MIA · Miami')).toBeOnTheScreen();
+  });
+});
+
+describe('route parameters', () => {
+  async function navigateToDeals(params: Partial<FareSearch>) {
+    const { navigation } = screen.UNSAFE_getByType(DealsScreen).props;
+    await act(async () => navigation.navigate('Deals', params));
+    await advanceTime(50);
+  }
+
+  it('shows results for a complete search without a tap', async () => {
+    const { fares } = await renderDeals();
+
+    await navigateToDeals({ originCode: 'STT', destinationCode: 'MIA', departureDate: '2027-01-11' });
+
+    expect(fares.searchFares).toHaveBeenCalledWith(MIAMI_SEARCH);
+    expect(getOfferLabels()).toHaveLength(1);
+  });
+
+  it('shows the form for a search whose date has passed', async () => {
+    const { fares } = await renderDeals();
+
+    await navigateToDeals({ ...MIAMI_SEARCH, departureDate: '2027-01-09' });
+
+    expect(screen.getByText('Sat, Jan 9')).toBeOnTheScreen();
+    expect(fares.searchFares).not.toHaveBeenCalled();
   });
 });
 
