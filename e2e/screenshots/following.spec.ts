@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from '../harness/fixtures';
 
 const FLIGHT_PATH = '/flights/AA943-MIA-STT-2027-01-10';
@@ -6,6 +8,12 @@ const FAILURES = {
   failed: { status: 503, code: 'unavailable', message: 'Couldn’t turn on alerts.' },
   limit: { status: 409, code: 'subscription_limit', message: 'Alert limit reached' },
 };
+
+async function scrollToAlerts(page: Page): Promise<void> {
+  await page
+    .getByText(/allow about 2 hours/)
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
 
 test('followed and in a trip', async ({ page, openApp, captureScreen }) => {
   await openApp(FLIGHT_PATH);
@@ -52,11 +60,14 @@ test('trip alerts', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Add to My Trips' }).click();
   await page.getByRole('button', { name: 'In My Trips' }).click();
   await expect(page.getByText('Added to My Trips')).toBeHidden();
-  await page.getByText(/From St. John/).scrollIntoViewIfNeeded();
-  await captureScreen('trip-alerts-off', { includeNarrow: true });
+  await scrollToAlerts(page);
+  await captureScreen('trip-alerts-off');
   await page.getByText('Follow this trip').click();
   await page.getByRole('button', { name: 'Allow', exact: true }).click();
   await page.getByRole('button', { name: 'Increase time to airport' }).click({ clickCount: 5, delay: 100 });
   await expect(page.getByText('Reminders are on')).toBeVisible();
-  await captureScreen('trip-alerts-on', { includeNarrow: true });
+  await captureScreen('trip-alerts-on');
+  await page.setViewportSize({ width: 320, height: 693 });
+  await scrollToAlerts(page);
+  await captureScreen('trip-alerts-on-320');
 });

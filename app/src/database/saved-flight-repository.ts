@@ -6,6 +6,7 @@ import {
   getDepartureMs,
   getSegmentFlightId,
   getSegmentFlightKey,
+  isConnection,
   type Trip,
 } from '@airport/domain/trips';
 import { eq } from 'drizzle-orm';
@@ -59,11 +60,11 @@ function convertSegmentToLeg(segment: FlightSegment): FlightLeg {
   };
 }
 
-function isConnectingPair(inbound: FlightSegment, outbound: FlightSegment): boolean {
-  if (inbound.tripId !== outbound.tripId || inbound.to !== outbound.from) return false;
+/** During a longer layover the traveler leaves the airport, and needs reminders again. */
+function isShortConnection(inbound: FlightSegment, outbound: FlightSegment): boolean {
+  if (inbound.tripId !== outbound.tripId || !isConnection(inbound, outbound)) return false;
   const layoverMs = getDepartureMs(outbound) - getArrivalMs(inbound);
-  // A return to the first origin is a day trip, for which the traveler leaves the airport.
-  return layoverMs >= 0 && layoverMs <= MAX_LAYOVER_MS && inbound.from !== outbound.to;
+  return layoverMs >= 0 && layoverMs <= MAX_LAYOVER_MS;
 }
 
 /** Returns the flights of every trip, earliest departure first. */
@@ -79,7 +80,7 @@ export function listTripFlights(database: Database): TripFlight[] {
       leg: convertSegmentToLeg(segment),
       departureMs: getDepartureMs(segment),
       segment,
-      isConnection: rows.some((row) => isConnectingPair(row.segment, segment)),
+      isConnection: rows.some((row) => isShortConnection(row.segment, segment)),
     }))
     .sort((first, second) => first.departureMs - second.departureMs);
 }

@@ -1,6 +1,6 @@
 import { HOME_AIRPORT } from '@airport/domain/airports';
 import { getLeaveByMs, isFlightExpired } from '@airport/domain/flights';
-import { convertToLocalDateTime, formatClockTime, formatDuration } from '@airport/domain/time';
+import { convertToLocalDateTime, formatClockTime } from '@airport/domain/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,14 +32,15 @@ function AirportTravelRow({ tripFlight: { trip, departureMs } }: { tripFlight: T
         {...TRAVEL_MINUTES_RANGE}
         title="Time to airport"
         value={trip.airportTravelMinutes}
-        valueText={formatDuration(trip.airportTravelMinutes)}
+        // Minutes keep the width steady, so the buttons do not move between taps.
+        valueText={`${trip.airportTravelMinutes} min`}
         onChange={(minutes) =>
           writeDatabase((database) => setAirportTravelMinutes(database, trip.id, minutes))
         }
       />
       <Text variant="caption" color="textSecondary" style={styles.explanation}>
         <Text variant="caption" weight="semibold">{`Leave by ${formatClockTime(leaveBy, use24h)}`}</Text>
-        {' to be there 3 hours early. From St. John, allow about 2 hours.'}
+        {' to be there 3 hours early. From St.\u00a0John, allow about 2 hours.'}
       </Text>
     </View>
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDayOffset, getEndpointTimes, type LegSide } from '../../components/flights/endpoint-times';
+import { isArrivalTimeOutdated } from '../../components/flights/flight-status-label';
 import { RouteProgress } from '../../components/flights/route-progress';
 import { Text } from '../../components/text';
 import { useSettings } from '../../database/use-settings';
@@ -12,11 +13,16 @@ import { spacing } from '../../theme/metrics';
 function EndpointTime({ leg, side }: { leg: FlightLeg; side: LegSide }): ReactElement {
   const { use24h } = useSettings();
   const times = getEndpointTimes(leg, side);
+  const isOutdated = side === 'destination' && leg.status !== 'landed' && isArrivalTimeOutdated(leg);
   const isChanged = times?.replacedSchedule !== undefined;
   return (
     <View style={[styles.time, side === 'destination' && styles.destinationTime]}>
       {times && (
-        <Text weight={isChanged ? 'semibold' : 'regular'} color={isChanged ? times.color : 'textSecondary'}>
+        <Text
+          weight={isChanged ? 'semibold' : 'regular'}
+          color={isChanged ? times.color : 'textSecondary'}
+          style={isOutdated && styles.replacedTime}
+        >
           {[formatClockTime(times.latest, use24h), formatDayOffset(times.latest, leg.departureDate)]
             .filter(Boolean)
             .join(' ')}
