@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../harness/fixtures';
 
+const TOAST_TIMEOUT_MS = 7000;
 const SERVER_ERROR = { status: 503, json: { error: { code: 'unavailable', message: 'Provider failed' } } };
 const BACKUP_TEXT = readFileSync(path.join(__dirname, '../../app/test/tools/backup-v1.json'), 'utf8');
 
@@ -72,7 +73,7 @@ test('currency with a missing rate', async ({ page, openApp, stubApi, captureScr
   await captureScreen('currency-missing-rate');
 });
 
-test('currency without rates', async ({ page, openApp, stubApi, goOffline, captureScreen }) => {
+test('currency without rates', async ({ page, openApp, stubApi, goOffline, advanceClock, captureScreen }) => {
   stubApi('/rates', 'pending');
   await openApp();
   await openTool(page, 'Currency');
@@ -83,6 +84,7 @@ test('currency without rates', async ({ page, openApp, stubApi, goOffline, captu
   await expect(page.getByText('Couldn’t load rates')).toBeVisible();
   await captureScreen('currency-error');
   await goOffline();
+  await advanceClock(TOAST_TIMEOUT_MS);
   await captureScreen('currency-never-loaded');
 });
 
@@ -129,7 +131,7 @@ test('tools before and after a restore', async ({ page, openApp, advanceClock, c
   await page.getByRole('button', { name: 'Replace', exact: true }).click();
   await expect(page.getByText('Backup restored')).toBeVisible();
   await captureScreen('backup-restored');
-  await advanceClock(5000);
+  await advanceClock(TOAST_TIMEOUT_MS);
   await page.getByLabel('Tools tab').click();
   await captureScreen('tools', { includeNarrow: true });
 });

@@ -36,7 +36,7 @@ function RatesPlaceholder({ query }: { query: ApiQuery<RateTable> }): ReactEleme
       />
     );
   }
-  return <SkeletonRows accessibilityLabel="Loading exchange rates" rowCount={2} />;
+  return <SkeletonRows accessibilityLabel="Loading exchange rates" />;
 }
 
 export function CurrencyScreen(): ReactElement {
