@@ -2,11 +2,16 @@ import { instantSchema, SECOND_MS } from '@airport/domain/time';
 import { type Clock, systemClock } from '@airport/server/clock';
 import { closeOnSignal } from '@airport/server/close-on-signal';
 import { createServer } from '@airport/server/create-server';
-import { connectDatabase, disconnectDatabase } from '@airport/server/database/connect-database';
+import {
+  connectDatabase,
+  type Database,
+  disconnectDatabase,
+} from '@airport/server/database/connect-database';
 import { migrateDatabase } from '@airport/server/database/migrate-database';
-import { cacheEntries } from '@airport/server/database/schema';
+import { cacheEntries, watchedFlights } from '@airport/server/database/schema';
 import type { ServerSettings } from '@airport/server/dependencies';
 import { createLogger } from '@airport/server/logger';
+import { startJobQueue } from '@airport/server/notifications/job-queue';
 import cors from '@fastify/cors';
 
 import { createFakeProviders, UNLIMITED_COUNT } from './fake-providers';
@@ -29,6 +34,13 @@ function createClock(frozenInstant: string | undefined): Clock {
   return { getNowMs: () => Date.parse(frozenInstant) };
 }
 
+async function clearSampleData(database: Database): Promise<void> {
+  await database.delete(cacheEntries);
+  await database
+    .update(watchedFlights)
+    .set({ announcedState: null, observedAt: null, nextCheckAt: new Date(0) });
+}
+
 async function startDevServer(): Promise<void> {
   const { HOST, PORT, SAMPLE_CLOCK, DEV_DATABASE_NAME } = process.env;
   const clock = createClock(SAMPLE_CLOCK);
@@ -39,10 +51,11 @@ async function startDevServer(): Promise<void> {
   await migrateDatabase(databaseUrl);
   const database = connectDatabase(databaseUrl, logger);
   // An earlier run placed the sample schedule at other times.
-  await database.delete(cacheEntries);
+  await clearSampleData(database);
+  const jobQueue = await startJobQueue(databaseUrl, logger);
 
   const providers = createFakeProviders(clock);
-  const server = await createServer({ database, providers, settings: DEV_SETTINGS, clock, logger });
+  const server = await createServer({ database, jobQueue, providers, settings: DEV_SETTINGS, clock, logger });
   await server.register(cors, { methods: ['GET', 'PUT', 'DELETE'], exposedHeaders: ['Date', 'Retry-After'] });
   // Clients read the server's time from this header, so it must follow a frozen clock.
   server.addHook('onRequest', async (_request, reply) => {
@@ -54,8 +67,9 @@ async function startDevServer(): Promise<void> {
 
   closeOnSignal(logger, async () => {
     await server.close();
+    await jobQueue.stop();
     // `npm start` on the same database would otherwise serve sample data as its last good values.
-    await database.delete(cacheEntries);
+    await clearSampleData(database);
     await disconnectDatabase(database);
   });
 }

@@ -5,6 +5,7 @@ import { startDailyPruning } from './database/prune-database';
 import type { ServerDependencies } from './dependencies';
 import { handleError, handleUnknownRoute } from './http/handle-error';
 import { registerRateLimits } from './http/rate-limits';
+import { startNotificationWorkers } from './notifications/notification-workers';
 import { fareRoutes } from './routes/fare-routes';
 import { flightRoutes } from './routes/flight-routes';
 import { healthRoutes } from './routes/health-routes';
@@ -32,9 +33,9 @@ function closeIdleConnectionsUntilClosed({ server: httpServer }: FastifyInstance
   httpServer.once('close', () => clearInterval(timer));
 }
 
-/** Assembles the server without listening. The caller owns the database connection. */
+/** Assembles the server without listening. The caller owns the database connection and the job queue. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const { settings, clock } = dependencies;
+  const { settings, clock, jobQueue } = dependencies;
   const logger: FastifyBaseLogger = dependencies.logger;
   const server = fastify({
     loggerInstance: logger,
@@ -57,5 +58,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const stopPruning = await startDailyPruning(dependencies);
   server.addHook('preClose', async () => closeIdleConnectionsUntilClosed(server));
   server.addHook('onClose', async () => stopPruning());
+  if (jobQueue) {
+    const stopWorkers = startNotificationWorkers({ ...dependencies, jobQueue, services });
+    server.addHook('onClose', async () => stopWorkers());
+  }
   return server;
 }

@@ -1,6 +1,7 @@
 import type { Clock } from './clock';
 import type { Database } from './database/connect-database';
 import type { Logger } from './logger';
+import type { JobQueue } from './notifications/job-queue';
 import type { Providers } from './providers/provider-types';
 
 export interface ServerSettings {
@@ -21,6 +22,8 @@ export interface ServerSettings {
 
 export interface ServerDependencies {
   database: Database;
+  /** Without it, the instance stores subscriptions and leaves their notifications to other instances. */
+  jobQueue?: JobQueue;
   providers: Providers;
   settings: ServerSettings;
   clock: Clock;

@@ -8,6 +8,7 @@ import { connectDatabase, disconnectDatabase } from './database/connect-database
 import { migrateDatabase } from './database/migrate-database';
 import { readEnvironment } from './env-file';
 import { createLogger } from './logger';
+import { startJobQueue } from './notifications/job-queue';
 import { createProviders } from './providers/create-providers';
 
 async function startServer(): Promise<void> {
@@ -15,9 +16,11 @@ async function startServer(): Promise<void> {
   const logger = createLogger(config.LOG_LEVEL);
   await migrateDatabase(config.DATABASE_URL);
   const database = connectDatabase(config.DATABASE_URL, logger);
+  const jobQueue = await startJobQueue(config.DATABASE_URL, logger);
 
   const server = await createServer({
     database,
+    jobQueue,
     providers: createProviders(config, systemClock, logger),
     settings: {
       trustProxy: config.TRUST_PROXY,
@@ -34,6 +37,7 @@ async function startServer(): Promise<void> {
 
   closeOnSignal(logger, async () => {
     await server.close();
+    await jobQueue.stop();
     await disconnectDatabase(database);
   });
 }

@@ -8,7 +8,10 @@ const MIGRATION_LOCK_ID = 7_884_001;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Instances that start together take turns through an advisory lock, which closing the connection releases. */
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
+export async function runWithMigrationLock(
+  databaseUrl: string,
+  changeSchema: (client: Client) => Promise<void>,
+): Promise<void> {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -16,8 +19,13 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await client.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
-    await migrate(drizzle(client), { migrationsFolder: path.join(__dirname, 'migrations') });
+    await changeSchema(client);
   } finally {
     await client.end();
   }
+}
+
+export function migrateDatabase(databaseUrl: string): Promise<void> {
+  const migrationsFolder = path.join(__dirname, 'migrations');
+  return runWithMigrationLock(databaseUrl, (client) => migrate(drizzle(client), { migrationsFolder }));
 }

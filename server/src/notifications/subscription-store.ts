@@ -9,7 +9,7 @@ import { getExpiryMs } from './watch-schedule';
 
 const SUBSCRIPTION_LOCK_ID = 7_884_002;
 
-type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 
 export interface SubscriptionUsage {
   /** The token's subscriptions to other flights. */

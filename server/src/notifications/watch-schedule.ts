@@ -25,16 +25,22 @@ export function getExpiryMs(flightKey: FlightKey, leg?: FlightLeg): number {
   return (arrivalMs ?? getDepartureDayStartMs(flightKey) + DAY_MS) + DAY_MS;
 }
 
-/**
- * An active flight is checked when its cached data expires, which is the earliest that anyone can refresh it.
- * A distant flight is checked each time that its remaining wait has halved: 10 times in a year.
- */
-export function getNextCheckMs(flightKey: FlightKey, dataExpiresAtMs: number, nowMs: number): number {
-  if (!isFlightDistant(flightKey, nowMs)) return Math.min(dataExpiresAtMs, nowMs + MAX_ACTIVE_INTERVAL_MS);
-  const remainingMs = getActiveStartMs(flightKey) - nowMs;
-  return nowMs + (remainingMs < 2 * DAY_MS ? remainingMs : Math.round(remainingMs / 2));
-}
-
 export function getRetryCheckMs(flightKey: FlightKey, nowMs: number): number {
   return nowMs + (isFlightDistant(flightKey, nowMs) ? DISTANT_RETRY_DELAY_MS : MINUTE_MS);
+}
+
+/**
+ * An active flight is checked when its cached data expires, which is the earliest that anyone can refresh it.
+ * A distant flight is checked each time that its remaining wait has halved: at most 9 times in a year.
+ */
+export function getNextCheckMs(flightKey: FlightKey, dataExpiresAtMs: number, nowMs: number): number {
+  const overdueMs = nowMs - dataExpiresAtMs;
+  if (isFlightDistant(flightKey, nowMs)) {
+    if (overdueMs >= 0) return getRetryCheckMs(flightKey, nowMs);
+    const remainingMs = getActiveStartMs(flightKey) - nowMs;
+    return nowMs + (remainingMs < 2 * DAY_MS ? remainingMs : Math.round(remainingMs / 2));
+  }
+  // A slow refresh is about to finish, and a long outage is not, so the delay grows with the data's age.
+  if (overdueMs >= 0) return Math.min(nowMs + Math.round(overdueMs / 4), getRetryCheckMs(flightKey, nowMs));
+  return Math.min(dataExpiresAtMs, nowMs + MAX_ACTIVE_INTERVAL_MS);
 }

@@ -1,18 +1,26 @@
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
 
-export type Responder = (response: ServerResponse) => void;
+export interface RecordedRequest {
+  url: URL;
+  headers: IncomingHttpHeaders;
+  /** Parsed JSON; undefined without a body. */
+  body: unknown;
+}
+
+export type Responder = (response: ServerResponse, request: RecordedRequest) => void;
 
 export interface ProviderServer {
   baseUrl: string;
-  requests: { url: URL; headers: IncomingHttpHeaders }[];
+  requests: RecordedRequest[];
   respond: Responder;
 }
 
-export function respondWithJson(body: unknown): Responder {
+export function respondWithJson(body: unknown, statusCode = 200): Responder {
   return (response) =>
-    response.writeHead(200, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+    response.writeHead(statusCode, { 'content-type': 'application/json' }).end(JSON.stringify(body));
 }
 
 export function respondWithStatus(statusCode: number, headers: Record<string, string> = {}): Responder {
@@ -23,11 +31,15 @@ export function respondWithStatus(statusCode: number, headers: Record<string, st
 export function setUpProviderServer(): ProviderServer {
   const providerServer: ProviderServer = { baseUrl: '', requests: [], respond: respondWithStatus(500) };
   const httpServer = createServer((request, response) => {
-    providerServer.requests.push({
-      url: new URL(request.url ?? '', providerServer.baseUrl),
-      headers: request.headers,
+    void text(request).then((bodyText) => {
+      const recordedRequest: RecordedRequest = {
+        url: new URL(request.url ?? '', providerServer.baseUrl),
+        headers: request.headers,
+        body: bodyText ? JSON.parse(bodyText) : undefined,
+      };
+      providerServer.requests.push(recordedRequest);
+      providerServer.respond(response, recordedRequest);
     });
-    providerServer.respond(response);
   });
 
   beforeAll(async () => {

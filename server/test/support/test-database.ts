@@ -11,7 +11,7 @@ import { createLogger } from '../../src/logger';
 
 const DATABASE_SETUP_TIMEOUT_MS = 60_000;
 
-function createDatabaseUrl(): string {
+export function createDatabaseUrl(): string {
   return getLocalDatabaseUrl(`airport_test_${randomUUID().replaceAll('-', '')}`);
 }
 
@@ -23,8 +23,7 @@ export function setUpEmptyDatabase(databaseUrl = createDatabaseUrl()): string {
 }
 
 /** Provides a migrated database whose tables are empty at the start of each test. */
-export function setUpDatabase(): Database {
-  const databaseUrl = createDatabaseUrl();
+export function setUpDatabase(databaseUrl = createDatabaseUrl()): Database {
   const database = connectDatabase(databaseUrl, createLogger('silent'));
   // Jest runs afterAll hooks in the order of their definition, so the pool closes before the database is dropped.
   afterAll(() => disconnectDatabase(database));
