@@ -44,7 +44,7 @@ async function updateFlight(
   if (!flight) return [];
 
   const { leg, isOnBoard } = observation;
-  const nextCheckAt = new Date(getNextCheckMs(flight, observation.expiresAtMs, nowMs));
+  const nextCheckAt = new Date(getNextCheckMs({ ...flight, isOnBoard }, observation.expiresAtMs, nowMs));
   if (!leg || !isObservationUsable(flight, observation, nowMs)) {
     await transaction.update(watchedFlights).set({ isOnBoard, nextCheckAt }).where(hasFlightId);
     return [];
