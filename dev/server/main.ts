@@ -56,11 +56,7 @@ async function startDevServer(): Promise<void> {
 
   const providers = createFakeProviders(clock);
   const server = await createServer({ database, jobQueue, providers, settings: DEV_SETTINGS, clock, logger });
-  await server.register(cors, { methods: ['GET', 'PUT', 'DELETE'], exposedHeaders: ['Date', 'Retry-After'] });
-  // Clients read the server's time from this header, so it must follow a frozen clock.
-  server.addHook('onRequest', async (_request, reply) => {
-    reply.header('date', new Date(clock.getNowMs()).toUTCString());
-  });
+  await server.register(cors, { methods: ['GET', 'PUT', 'DELETE'], exposedHeaders: ['Retry-After'] });
 
   const address = await server.listen({ host: HOST || '127.0.0.1', port: Number(PORT || 3000) });
   console.log(`API server: ${address} (flights, fares, hotels, rates and weather are sample data)`);

@@ -18,7 +18,14 @@ export class RateLimitError extends HttpError {
   }
 }
 
-/** The provider failed, is paused or is not configured. */
+/** The feed has no key, so a retry cannot succeed. */
+export class NotConfiguredError extends HttpError {
+  constructor(feedName: string) {
+    super(503, 'provider_not_configured', `No provider is configured (feed=${feedName})`);
+  }
+}
+
+/** The provider failed or is paused. */
 export class UnavailableError extends HttpError {
   constructor(message: string, retryAfterMs?: number) {
     super(503, 'provider_unavailable', message, retryAfterMs);

@@ -95,7 +95,11 @@ describe('/fares', () => {
   });
 
   it('answers 503 without a key', async () => {
-    expect((await (await createServerWithoutKey()).inject(`/fares?${SEARCH}`)).statusCode).toBe(503);
+    const server = await createServerWithoutKey();
+
+    const response = await server.inject(`/fares?${SEARCH}`);
+
+    expect([response.statusCode, response.json().error.code]).toEqual([503, 'provider_not_configured']);
   });
 });
 

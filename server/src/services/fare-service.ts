@@ -12,7 +12,7 @@ import { z } from 'zod';
 
 import type { CacheEntry, Caller } from '../cache/cache-types';
 import { formatInstant } from '../clock';
-import { UnavailableError } from '../errors';
+import { NotConfiguredError } from '../errors';
 import {
   BASE_CURRENCY,
   type BookingTarget,
@@ -80,7 +80,7 @@ export function createFareService({ cache, quotas, providers, clock }: ServiceCo
   ): Promise<CacheEntry<Value>> {
     const { fares: provider } = providers;
     const { fares: quota } = quotas;
-    if (!provider || !quota) throw new UnavailableError('The fare provider is not configured');
+    if (!provider || !quota) throw new NotConfiguredError('fares');
     return cache.read(
       {
         key,

@@ -4,7 +4,7 @@ import { convertToLocalDate, DAY_MS, HOUR_MS } from '@airport/domain/time';
 import { z } from 'zod';
 
 import type { CacheEntry, Caller } from '../cache/cache-types';
-import { UnavailableError } from '../errors';
+import { NotConfiguredError } from '../errors';
 import { BASE_CURRENCY, type HotelStay } from '../providers/provider-types';
 import type { ServiceContext } from './service-context';
 
@@ -39,7 +39,7 @@ export function createHotelService({ cache, quotas, providers, clock }: ServiceC
   const { hotels: quota } = quotas;
 
   async function searchHotels(search: HotelSearch, caller: Caller): Promise<CacheEntry<{ hotels: Hotel[] }>> {
-    if (!provider || !quota) throw new UnavailableError('The hotel provider is not configured');
+    if (!provider || !quota) throw new NotConfiguredError('hotels');
     const { name, airport } = search;
     const hotelEntry = await cache.read(
       {
