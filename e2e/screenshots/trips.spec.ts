@@ -1,4 +1,4 @@
-import type { FlightLookup } from '@airport/domain/flights';
+import type { Board, FlightLookup } from '@airport/domain/flights';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../harness/fixtures';
@@ -15,7 +15,7 @@ test.beforeEach(async ({ page, openApp }) => {
 
 async function openNewTrip(page: Page, name: string, startDate: string, endDate: string): Promise<void> {
   await createTrip(page, name, startDate, endDate);
-  await page.getByText(name).click();
+  await page.getByText(name).last().click();
 }
 
 test('trips list and trip editor', async ({ page, captureScreen }) => {
@@ -36,7 +36,7 @@ test('trips list and trip editor', async ({ page, captureScreen }) => {
   await captureScreen('trips');
   await createTrip(page, LONG_NAME, '2027-01-11', '2027-01-20');
   await captureScreen('trips-long-name', { includeNarrow: true });
-  await page.getByText(LONG_NAME).click();
+  await page.getByText(LONG_NAME).last().click();
   await captureScreen('trip-without-items');
 });
 
@@ -61,7 +61,7 @@ test('current trip', async ({ page, captureScreen }) => {
   await getButton(page, 'Done').click();
   await page.getByLabel(/back/i).last().click();
   await captureScreen('trips-with-items');
-  await page.getByText('Winter in St. Thomas').click();
+  await page.getByText('Winter in St. Thomas').last().click();
   await captureScreen('trip-current', { includeNarrow: true });
   await getButton(page, 'More ways to share').click();
   await captureScreen('trip-share-menu');
@@ -82,7 +82,7 @@ test('current trip', async ({ page, captureScreen }) => {
   await expect(page.getByText('No trips yet')).toBeVisible();
 });
 
-test('delayed connection', async ({ page, captureScreen }) => {
+test('delayed connection', async ({ page, stubApi, advanceClock, captureScreen }) => {
   await getButton(page, 'Start with a flight').click();
   await captureScreen('flight-editor-new');
   await lookUpFlight(page, 'AA943', '2027-01-10');
@@ -93,6 +93,16 @@ test('delayed connection', async ({ page, captureScreen }) => {
   await getButton(page, 'View trip').click();
   await expect(page.getByText(/^Delayed/).last()).toBeVisible();
   await captureScreen('trip-connection', { includeNarrow: true });
+  stubApi<Board>('/flights', (board) => ({
+    ...board,
+    fetchedAt: '2027-01-10T17:13:00Z',
+    flights: board.flights.map((flight) =>
+      flight.number === 'AA943' ? { ...flight, estimated: '2027-01-10T18:35:00Z' } : flight,
+    ),
+  }));
+  await advanceClock(60_000);
+  await expect(page.getByText(/A delay leaves only 25 min/)).toBeVisible();
+  await captureScreen('trip-connection-at-risk');
 });
 
 test('retimed flight', async ({ page, captureScreen }) => {

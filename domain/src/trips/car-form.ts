@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { HOME_AIRPORT } from '../airports';
 import { convertToEpochMs, convertToLocalDateTime, HOUR_MS } from '../time';
-import { findArrivalFlight } from './connections';
-import { getDepartureMs, sortByDeparture } from './flight-segment';
+import { findTripDestination } from './connections';
+import { getDepartureMs } from './flight-segment';
 import { confirmationFieldSchema, createTextSchema, validateInterval } from './form-rules';
 import {
   type CarRental,
@@ -83,30 +82,22 @@ function formatAirportPlace(city: string, airportCode: string): string {
   return `${city} airport (${airportCode})`;
 }
 
-/** A new rental runs from the landing to shortly before the next flight. Without flights, it is at the home airport. */
+/** A new rental runs from the landing to shortly before the next flight. */
 export function createCarForm(trip: TripWithItems): CarFormValues {
-  const flights = sortByDeparture(trip.flights);
-  const arrivalFlight = findArrivalFlight(flights);
-  const nextFlight = arrivalFlight && flights[flights.indexOf(arrivalFlight) + 1];
-  const pickup = arrivalFlight
+  const { airport, arrivalFlight, departureFlight } = findTripDestination(trip);
+  const pickup = {
+    pickupPlace: formatAirportPlace(airport.city, airport.code),
+    pickupAt: arrivalFlight?.arrive ?? `${trip.startDate}T${DEFAULT_PICKUP_TIME}`,
+    pickupTimeZone: airport.timeZone,
+  };
+  const dropoff = departureFlight
     ? {
-        pickupPlace: formatAirportPlace(arrivalFlight.toCity, arrivalFlight.to),
-        pickupAt: arrivalFlight.arrive,
-        pickupTimeZone: arrivalFlight.arriveTimeZone,
-      }
-    : {
-        pickupPlace: formatAirportPlace(HOME_AIRPORT.city, HOME_AIRPORT.code),
-        pickupAt: `${trip.startDate}T${DEFAULT_PICKUP_TIME}`,
-        pickupTimeZone: HOME_AIRPORT.tz,
-      };
-  const dropoff = nextFlight
-    ? {
-        dropoffPlace: formatAirportPlace(nextFlight.fromCity, nextFlight.from),
+        dropoffPlace: formatAirportPlace(departureFlight.fromCity, departureFlight.from),
         dropoffAt: convertToLocalDateTime(
-          getDepartureMs(nextFlight) - DROPOFF_BEFORE_DEPARTURE_MS,
-          nextFlight.departTimeZone,
+          getDepartureMs(departureFlight) - DROPOFF_BEFORE_DEPARTURE_MS,
+          departureFlight.departTimeZone,
         ),
-        dropoffTimeZone: nextFlight.departTimeZone,
+        dropoffTimeZone: departureFlight.departTimeZone,
       }
     : {
         dropoffPlace: pickup.pickupPlace,

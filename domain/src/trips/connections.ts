@@ -1,6 +1,7 @@
+import { HOME_AIRPORT } from '../airports';
 import { type FlightEndpoint, type FlightLeg, getDelayMinutes, getLatestTimeMs } from '../flights';
 import { DAY_MS, getMinutesBetween, MINUTE_MS } from '../time';
-import { convertSegmentToForm, type FlightFormValues } from './flight-form';
+import { type AirportFieldValue, convertSegmentToForm, type FlightFormValues } from './flight-form';
 import { getArrivalMs, getDepartureMs, sortByDeparture } from './flight-segment';
 import type { FlightSegment, TripWithItems } from './trip-schemas';
 
@@ -27,9 +28,28 @@ function groupJourneys(flights: FlightSegment[]): FlightSegment[][] {
   return journeys;
 }
 
-/** Returns the flight that lands at the trip's destination: the last one of its first journey. */
-export function findArrivalFlight(flights: FlightSegment[]): FlightSegment | undefined {
-  return groupJourneys(flights)[0]?.at(-1);
+interface TripDestination {
+  airport: AirportFieldValue;
+  arrivalFlight?: FlightSegment;
+  departureFlight?: FlightSegment;
+}
+
+/** Returns where the traveler stays: the end of the first journey, or the home airport for a trip without flights. */
+export function findTripDestination(trip: TripWithItems): TripDestination {
+  const [firstJourney = [], secondJourney = []] = groupJourneys(trip.flights);
+  const firstFlight = firstJourney[0];
+  const arrivalFlight = firstJourney.at(-1);
+  if (!firstFlight || !arrivalFlight) {
+    return { airport: { code: HOME_AIRPORT.code, city: HOME_AIRPORT.city, timeZone: HOME_AIRPORT.tz } };
+  }
+  const isFlightHome = trip.startDate < trip.endDate && firstFlight.depart.slice(0, 10) >= trip.endDate;
+  return isFlightHome
+    ? { airport: convertSegmentToForm(firstFlight).origin, departureFlight: firstFlight }
+    : {
+        airport: convertSegmentToForm(arrivalFlight).destination,
+        arrivalFlight,
+        departureFlight: secondJourney[0],
+      };
 }
 
 export function createConnectionForm(flight: FlightSegment): Partial<FlightFormValues> {

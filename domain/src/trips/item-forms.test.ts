@@ -155,6 +155,21 @@ describe('car form', () => {
     ]);
   });
 
+  it('defaults to the origin of a trip’s only flight when that leaves on the last day', () => {
+    const flightHome = buildSegment({
+      from: 'STT',
+      to: 'MIA',
+      depart: '2027-06-07T15:00',
+      arrive: '2027-06-07T18:00',
+    });
+
+    expect(createCarForm(buildTrip({ flights: [flightHome] }))).toMatchObject({
+      pickupPlace: 'St. Thomas airport (STT)',
+      pickupDate: '2027-06-01',
+      dropoffTime: '12:00',
+    });
+  });
+
   it('defaults to the landing and to three hours before the flight home', () => {
     const flights = [
       buildSegment({ from: 'STT', to: 'DFW', arrive: '2027-06-01T15:00' }),

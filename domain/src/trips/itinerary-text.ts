@@ -18,10 +18,13 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
+export function getLocalZoneAbbreviation(localDateTime: string, timeZone: string): string {
+  return getTimeZoneAbbreviation(timeZone, convertToEpochMs(localDateTime, timeZone));
+}
+
 /** Returns "9:00 PM AST". */
 export function formatZonedTime(localDateTime: string, timeZone: string, use24h: boolean): string {
-  const abbreviation = getTimeZoneAbbreviation(timeZone, convertToEpochMs(localDateTime, timeZone));
-  return `${formatClockTime(localDateTime, use24h)} ${abbreviation}`;
+  return `${formatClockTime(localDateTime, use24h)} ${getLocalZoneAbbreviation(localDateTime, timeZone)}`;
 }
 
 /** Returns "Jun 1, 9:00 PM AST". */

@@ -50,11 +50,14 @@ export function TextField<Values extends FieldValues, Output>({
             onBlur();
             props.onBlur?.(event);
           }}
-          style={styles.input}
+          style={[styles.input, Boolean(value) && styles.filledInput]}
         />
       </View>
     </FieldRow>
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 22, fontFamily: fontFamilies.medium } });
+const styles = StyleSheet.create({
+  input: { minHeight: 22 },
+  filledInput: { fontFamily: fontFamilies.medium },
+});

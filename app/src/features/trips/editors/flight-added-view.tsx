@@ -47,7 +47,7 @@ export function FlightAddedView({ flight, offersTrip, onAddNext }: FlightAddedVi
         icon={Check}
         tone="success"
         title="Flight added"
-        message={`${formatSegmentTitle(flight)} is in “${trip.name}”.`}
+        message={`${formatSegmentTitle(flight)} is saved in\n“${trip.name}”`}
       >
         {!isFlightHome && (
           <Button label="Add return" onPress={() => onAddNext(createReturnForm(trip, flight))} />

@@ -2,7 +2,7 @@ import type { Hotel } from '@airport/domain/hotels';
 import {
   convertStayToForm,
   createHotelForm,
-  findArrivalFlight,
+  findTripDestination,
   hotelFormSchema,
   type HotelStay,
   type ItemDetails,
@@ -58,7 +58,7 @@ function HotelEditor({ trip, itemId }: { trip: TripWithItems; itemId?: string })
     <EditorScreen title={itemId ? 'Edit hotel' : 'Add hotel'} form={form} onSave={saveStay}>
       <HotelSearch
         request={{
-          airportCode: findArrivalFlight(trip.flights)?.to,
+          airportCode: findTripDestination(trip).airport.code,
           ...(canBePriced && { checkIn, checkOut }),
         }}
         onSelect={selectHotel}

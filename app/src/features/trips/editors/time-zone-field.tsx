@@ -1,4 +1,4 @@
-import { convertToEpochMs, getTimeZoneAbbreviation } from '@airport/domain/time';
+import { getLocalZoneAbbreviation } from '@airport/domain/trips';
 import { type ReactElement, useState } from 'react';
 
 import { AirportSearchModal } from '../../../components/forms/airport-search-modal';
@@ -11,7 +11,7 @@ function formatTimeZone(timeZone: string, date: string): string {
     .replace('St_', 'St. ')
     .replaceAll('_', ' ');
   if (date === '') return `${cityName} time`;
-  return `${cityName} time (${getTimeZoneAbbreviation(timeZone, convertToEpochMs(`${date}T12:00`, timeZone))})`;
+  return `${cityName} time (${getLocalZoneAbbreviation(`${date}T12:00`, timeZone)})`;
 }
 
 interface TimeZoneFieldProps {

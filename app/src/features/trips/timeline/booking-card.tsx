@@ -1,7 +1,9 @@
+import { getClockTimeParts } from '@airport/domain/time';
 import {
   type CarEvent,
   formatNightCount,
   formatZonedDateTime,
+  getLocalZoneAbbreviation,
   type HotelEvent,
   STEP_TITLES,
 } from '@airport/domain/trips';
@@ -9,8 +11,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ClockTime } from '../../../components/clock-time';
 import { Icon } from '../../../components/icon';
+import { QuantityText } from '../../../components/quantity-text';
 import { createAccessibilityActions } from '../../../components/swipe-to-delete';
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
@@ -33,6 +35,12 @@ function describeBooking(event: HotelEvent | CarEvent, use24h: boolean): Booking
   }
   const { hotelName, address, checkIn, checkOut } = event.record;
   return { name: hotelName, detail: formatNightCount({ startDate: checkIn, endDate: checkOut }), address };
+}
+
+function CarTime({ event: { localDateTime, timeZone } }: { event: CarEvent }): ReactElement {
+  const { digits, dayPeriod = '' } = getClockTimeParts(localDateTime, useSettings().use24h);
+  const unit = `${dayPeriod} ${getLocalZoneAbbreviation(localDateTime, timeZone)}`.trim();
+  return <QuantityText amount={digits} unit={unit} />;
 }
 
 interface BookingCardProps {
@@ -60,9 +68,11 @@ export function BookingCard({ event, onEdit, onDelete }: BookingCardProps): Reac
       >
         <View style={styles.row}>
           <Text variant="headline">{title}</Text>
-          {event.kind === 'car' && <ClockTime localDateTime={event.localDateTime} />}
+          {event.kind === 'car' && <CarTime event={event} />}
         </View>
-        <Text variant="caption" color="textSecondary">{`${name} · ${detail}`}</Text>
+        <Text variant="caption" color="textSecondary">
+          {event.kind === 'car' ? name : `${name} · ${detail}`}
+        </Text>
       </Touchable>
       <View style={styles.row}>
         {address && (
@@ -108,6 +118,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
   },
   addressText: { flex: 1 },
 });

@@ -1,16 +1,12 @@
 import { getLegProgress } from '@airport/domain/flights';
-import {
-  convertToEpochMs,
-  formatDuration,
-  getMinutesBetween,
-  getTimeZoneAbbreviation,
-} from '@airport/domain/time';
+import { formatDuration, getMinutesBetween } from '@airport/domain/time';
 import {
   type FlightSegment,
   formatSegmentTitle,
   getArrivalMs,
   getCheckInUrl,
   getDepartureMs,
+  getLocalZoneAbbreviation,
   getSegmentFlightId,
   getSegmentPhase,
 } from '@airport/domain/trips';
@@ -32,14 +28,14 @@ import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
 import { useSettings } from '../../../database/use-settings';
 import { useOpenUrl } from '../../../platform/use-open-url';
-import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
+import { spacing } from '../../../theme/metrics';
 import { ConfirmationCode } from './confirmation-code';
 import { FlightRoute } from './flight-route';
 import { RetimedNotice } from './retimed-notice';
 import { useSegmentStatus } from './use-segment-status';
 
 function createSavedTimes(localDateTime: string, timeZone: string): EndpointTimes {
-  const zoneAbbreviation = getTimeZoneAbbreviation(timeZone, convertToEpochMs(localDateTime, timeZone));
+  const zoneAbbreviation = getLocalZoneAbbreviation(localDateTime, timeZone);
   return { latest: localDateTime, zoneAbbreviation, color: 'text' };
 }
 
@@ -62,6 +58,7 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
   const arrival =
     (leg && getEndpointTimes(leg, 'destination')) ?? createSavedTimes(segment.arrive, segment.arriveTimeZone);
   const savedProgress = getSegmentPhase(segment, nowMs) === 'past' ? 1 : 0;
+  const progress = leg ? getLegProgress(leg, nowMs) : savedProgress;
   const facts = [
     leg?.origin.gate && `Gate ${leg.origin.gate}`,
     formatDuration(getMinutesBetween(getDepartureMs(segment), getArrivalMs(segment))),
@@ -94,7 +91,7 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
           departure={departure}
           arrival={arrival}
           departureDate={segment.depart.slice(0, 10)}
-          progress={leg ? getLegProgress(leg, nowMs) : savedProgress}
+          progress={progress}
           isInactive={leg?.status === 'cancelled' || leg?.status === 'diverted'}
         />
       </Touchable>
@@ -108,6 +105,7 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
       <View style={styles.actions}>
         <Button
           label="Check in"
+          variant={progress === 0 ? 'primary' : 'secondary'}
           size="small"
           style={styles.action}
           onPress={() => openUrl(getCheckInUrl(segment))}
@@ -115,7 +113,7 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
         <Button
           label="Track"
           size="small"
-          variant="secondary"
+          variant={leg?.status === 'departed' ? 'primary' : 'secondary'}
           style={styles.action}
           onPress={() => navigation.navigate('Tracker', { flightId })}
         />
@@ -137,7 +135,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: { flexShrink: 1 },
-  facts: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
+  facts: { minHeight: 36, alignContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: 96 },
 });
