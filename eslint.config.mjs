@@ -83,7 +83,7 @@ export default defineConfig(
     restrictImports(HERMES, APP_BUNDLE, MOMENT, NATIVE_MODULES, NAVIGATION),
   ),
   configureSource(['app/src/platform/device/**/*.{ts,tsx}'], restrictImports(HERMES, APP_BUNDLE, MOMENT)),
-  configureSource(['scripts/reference-data/time-zones.ts'], restrictImports()),
+  configureSource(['scripts/reference-data/{time,city}-zones.ts'], restrictImports()),
   { files: ['**/*.web.{js,ts,tsx}'], rules: WEB_FILE_RULES },
 
   {

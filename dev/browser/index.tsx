@@ -6,6 +6,7 @@ import { App } from '@airport/app/src/app';
 import { registerRootComponent } from 'expo';
 
 import { AdBanner, adConsentService } from './ad-banner';
+import { cancelClicksAfterDrags } from './cancel-clicks-after-drags';
 import { MapView } from './map/map-view';
 import { DateTimePicker } from './overlays/date-time-picker';
 import { isWideWindow, PhoneFrame } from './phone-frame';
@@ -37,6 +38,7 @@ async function startPreview(): Promise<void> {
   };
   const platformComponents = { MapView, DateTimePicker, AdBanner };
 
+  cancelClicksAfterDrags();
   registerRootComponent(() => (
     <App apiClient={apiClient} platformServices={platformServices} platformComponents={platformComponents} />
   ));

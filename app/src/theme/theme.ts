@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -10,8 +11,15 @@ interface Theme {
 const LIGHT_THEME: Theme = { colorScheme: 'light', colors: lightColors };
 const DARK_THEME: Theme = { colorScheme: 'dark', colors: darkColors };
 
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME,
+  );
 }
 
 /** Builds a style sheet once per color scheme, and returns a hook that selects the current one. */
