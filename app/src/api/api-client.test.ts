@@ -1,9 +1,12 @@
+import { buildFlight } from '../../../domain/test/builders';
 import { createApiClient } from './api-client';
 
 const apiClient = createApiClient('http://127.0.0.1:9/');
 
 function stubResponse(status: number, body: string) {
-  return jest.spyOn(globalThis, 'fetch').mockResolvedValue({ status, text: async () => body } as Response);
+  return jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue({ status, headers: new Headers(), text: async () => body } as Response);
 }
 
 afterEach(() => {
@@ -19,6 +22,36 @@ it('encodes query parameters', async () => {
   expect(fetchMock.mock.calls[0][0]).toBe(
     'http://127.0.0.1:9/flights/lookup?flightNumber=A%26B%231&departureDate=2027-01-10',
   );
+});
+
+it('ignores fields that a newer server adds', async () => {
+  stubResponse(
+    200,
+    JSON.stringify({
+      flights: [{ ...buildFlight(), wifi: true }],
+      fetchedAt: '2027-01-10T17:12:00Z',
+      notice: 'x',
+    }),
+  );
+
+  await expect(apiClient.flights.getBoard()).resolves.toEqual({
+    flights: [buildFlight()],
+    fetchedAt: '2027-01-10T17:12:00Z',
+  });
+});
+
+it('lists a flight with an unknown status as scheduled, without live data', async () => {
+  stubResponse(
+    200,
+    JSON.stringify({
+      flights: [{ ...buildFlight(), status: 'returnedToGate' }],
+      fetchedAt: '2027-01-10T17:12:00Z',
+    }),
+  );
+
+  const { flights } = await apiClient.flights.getBoard();
+
+  expect(flights).toMatchObject([{ number: 'AA943', status: 'scheduled', hasLiveData: false }]);
 });
 
 it('resolves to null when the server knows no position', async () => {

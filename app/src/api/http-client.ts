@@ -13,6 +13,8 @@ interface ApiRequest<Body> {
   /** Validates the response. A response without a body is validated as undefined. */
   schema: z.ZodType<Body>;
   timeoutMs?: number;
+  /** Receives the headers of a valid response. */
+  onHeaders?: (headers: Headers) => void;
 }
 
 export type SendRequest = <Body>(request: ApiRequest<Body>) => Promise<Body>;
@@ -70,6 +72,8 @@ export function createHttpClient(baseUrl: string): SendRequest {
     } finally {
       clearTimeout(timer);
     }
-    return parseResponse(request, response.status, text);
+    const responseBody = parseResponse(request, response.status, text);
+    request.onHeaders?.(response.headers);
+    return responseBody;
   };
 }

@@ -3,6 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { getNowMs } from '../api/server-clock';
+
 function subscribeToTicks(intervalMs: number, onTick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
 
@@ -12,7 +14,7 @@ function subscribeToTicks(intervalMs: number, onTick: () => void): () => void {
         scheduleTick();
         onTick();
       },
-      intervalMs - (Date.now() % intervalMs),
+      intervalMs - (getNowMs() % intervalMs),
     );
   }
 
@@ -37,5 +39,5 @@ export function useNowMs(intervalMs: number = MINUTE_MS): number {
     (onTick: () => void) => (isFocused ? subscribeToTicks(intervalMs, onTick) : () => {}),
     [intervalMs, isFocused],
   );
-  return useSyncExternalStore(subscribe, () => Math.floor(Date.now() / intervalMs) * intervalMs);
+  return useSyncExternalStore(subscribe, () => Math.floor(getNowMs() / intervalMs) * intervalMs);
 }

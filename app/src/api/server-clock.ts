@@ -1,0 +1,20 @@
+import { MINUTE_MS, parseHttpDate } from '@airport/domain/time';
+
+/** Smaller differences can come from caches and latency, so the device's clock is kept. */
+const MIN_CORRECTION_MS = 5 * MINUTE_MS;
+const MAX_RESPONSE_AGE_SECONDS = 120;
+
+let clockOffsetMs = 0;
+
+/** Returns the current time, corrected if the server has shown that the device's clock is wrong. */
+export function getNowMs(): number {
+  return Date.now() + clockOffsetMs;
+}
+
+/** Compares the device's clock with a response that caches keep for at most a minute. */
+export function synchronizeClock(headers: Pick<Headers, 'get'>): void {
+  const serverMs = parseHttpDate(headers.get('date') ?? '');
+  if (serverMs === null || Number(headers.get('age')) > MAX_RESPONSE_AGE_SECONDS) return;
+  const differenceMs = serverMs - Date.now();
+  clockOffsetMs = Math.abs(differenceMs) >= MIN_CORRECTION_MS ? differenceMs : 0;
+}
