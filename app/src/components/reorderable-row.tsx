@@ -87,8 +87,8 @@ function UnmemoizedRow<Row>(props: ReorderableRowProps<Row>): ReactElement {
 // `memo` drops the type parameter.
 export const ReorderableRow = memo(UnmemoizedRow) as typeof UnmemoizedRow;
 
-const useStyles = createStyleHook(() => ({
-  dragged: { borderRadius: radii.card, boxShadow: shadows.floating },
+const useStyles = createStyleHook((colors) => ({
+  dragged: { borderRadius: radii.card, boxShadow: `0 0 0 1.5px ${colors.accent}, ${shadows.floating}` },
   row: { flexDirection: 'row' },
   handle: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 }));

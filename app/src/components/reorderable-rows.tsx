@@ -19,6 +19,9 @@ import { screenStyles } from './screen';
  */
 const PAN_ACTIVATION_DELAY_MS = DRAG_DELAY_MS + 80;
 
+/** By default a dragged row is translucent, and the text beneath shows through. */
+const CELL_ANIMATIONS = { opacity: 1 };
+
 type ListProps<Row> = Pick<
   FlatListProps<Row>,
   'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'onContentSizeChange'
@@ -101,6 +104,7 @@ export function ReorderableRows<Row extends { id: string }>(props: ReorderableRo
         )}
         onReorder={dropRow}
         panGesture={panGesture}
+        cellAnimations={CELL_ANIMATIONS}
         shouldUpdateActiveItem
         initialNumToRender={14}
         windowSize={7}

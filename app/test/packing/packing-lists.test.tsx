@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveTrip } from '../../src/database/trip-repository';
-import { press, renderApp } from '../render-app';
+import { openTab, press, renderApp } from '../render-app';
 import { getItemTexts, openSeededList, renderPackingList, seedPackingList } from './packing-actions';
+
+const SUMMER_TRIP = { name: 'Summer', startDate: '2027-06-01', endDate: '2027-06-07' };
 
 it('requires a name for a new list', async () => {
   await renderApp();
@@ -53,7 +55,7 @@ it('shows the trip that a list is linked to', async () => {
   await renderApp({
     seedDatabase: (database) => {
       seedPackingList(database, ['Hat']);
-      saveTrip(database, 'trip', { name: 'Summer', startDate: '2027-06-01', endDate: '2027-06-07' });
+      saveTrip(database, 'trip', SUMMER_TRIP);
     },
   });
   await openSeededList();
@@ -85,4 +87,21 @@ it('restores a deleted list with its checked items', async () => {
   await press('Undo');
 
   expect(screen.getByText('1 of 2 packed')).toBeOnTheScreen();
+});
+
+it('shows the progress of a list that was started from a trip on that trip', async () => {
+  const { restartApp } = await renderApp({
+    seedDatabase: (database) => saveTrip(database, 'trip', SUMMER_TRIP),
+  });
+  await openTab('Trips');
+  await press('Summer');
+  await press('Start a packing list');
+  await press('Business trip');
+  await press('Save');
+
+  await restartApp();
+  await openTab('Trips');
+  await press('Summer');
+
+  expect(screen.getByText('0 of 15 packed')).toBeOnTheScreen();
 });

@@ -83,6 +83,6 @@ export const PACKING_TEMPLATES: PackingTemplate[] = [
 /** Returns the local rule that applies to an item, if any. The sunscreen ban is US Virgin Islands Act 8185. */
 export function getPackingAdvice(itemText: string): string | undefined {
   return /\bsun ?(?:screen|block|cream)/i.test(itemText)
-    ? 'Oxybenzone, octinoxate and octocrylene are banned on St. Thomas.'
+    ? 'Oxybenzone, octinoxate and octocrylene are banned on the island.'
     : undefined;
 }

@@ -19,6 +19,9 @@ import { useDiscardConfirmation } from './use-discard-confirmation';
 
 const FIELD_HEIGHT = 48;
 
+/** Keeps a toast above the field. */
+export const ADD_FIELD_CLEARANCE = FIELD_HEIGHT + spacing.sm;
+
 interface AddItemFieldProps {
   itemCount: number;
   /** Returns whether the items were saved. After a failure the draft stays as it is. */

@@ -21,7 +21,15 @@ export function PackingItemEditorScreen({ route }: ScreenProps<'PackingItemEdito
       form={form}
       onSave={(changes) => write((database) => updatePackingItems(database, [itemId], changes))}
     >
-      <TextField control={form.control} name="text" label="Item" autoFocus returnKeyType="done" />
+      <TextField
+        control={form.control}
+        name="text"
+        label="Item"
+        autoFocus
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+      />
     </EditorScreen>
   );
 }

@@ -36,7 +36,7 @@ export function PackingListsScreen({ navigation }: ScreenProps<'PackingLists'>):
         <StateView
           icon={ListChecks}
           title="No lists yet"
-          message="Note what to bring, then check it off as you pack."
+          message="Note what to bring on your next trip, then check it off as you pack."
         >
           <Button label="New list" icon={Plus} onPress={() => navigation.navigate('PackingListEditor')} />
         </StateView>

@@ -9,7 +9,7 @@ import { Text } from '../../components/text';
 import { TextButton } from '../../components/text-button';
 import type { PackingListSummary } from '../../database/packing-repository';
 import { useCompactLayout } from '../../hooks/use-compact-layout';
-import { spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 
 interface PackingSummaryCardProps {
   list: PackingListSummary;
@@ -17,26 +17,21 @@ interface PackingSummaryCardProps {
 }
 
 export function PackingSummaryCard({ list, onUncheckAll }: PackingSummaryCardProps): ReactElement {
-  const { isNarrow, isStacked } = useCompactLayout();
+  const { isStacked } = useCompactLayout();
+  const remainingCount = list.itemCount - list.checkedCount;
   return (
-    <Card style={[styles.card, isStacked && styles.stackedCard]}>
-      <View accessible style={[styles.progress, !isStacked && styles.fill]}>
-        <PackingProgressRing counts={list} size={isNarrow ? 40 : 56} />
-        <View style={styles.fill}>
-          <Text variant={isNarrow ? 'headline' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
-            {formatPackingProgress(list)}
+    <Card style={styles.card}>
+      {!isStacked && <PackingProgressRing counts={list} size={56} />}
+      <View style={styles.fill}>
+        <Text variant="title">{formatPackingProgress(list)}</Text>
+        <View style={styles.details}>
+          {list.tripName && <Icon icon={Link2} size={14} />}
+          <Text color="textSecondary" numberOfLines={1} style={styles.fill}>
+            {list.tripName ?? (remainingCount > 0 ? `${remainingCount} to go` : 'Ready')}
           </Text>
-          {list.tripName && (
-            <View style={styles.trip}>
-              <Icon icon={Link2} size={14} />
-              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
-                {list.tripName}
-              </Text>
-            </View>
-          )}
+          {list.checkedCount > 0 && <TextButton label="Uncheck all" onPress={onUncheckAll} />}
         </View>
       </View>
-      {list.checkedCount > 0 && <TextButton label="Uncheck all" onPress={onUncheckAll} />}
     </Card>
   );
 }
@@ -45,13 +40,18 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 76,
+    gap: spacing.lg,
     marginTop: spacing.sm,
     marginBottom: spacing.md,
     paddingRight: spacing.xs,
   },
-  stackedCard: { flexDirection: 'column', alignItems: 'stretch' },
   fill: { flex: 1 },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  trip: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The button's touch target overlaps the title and the card's padding, so the two lines stay close.
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -10,
+  },
 });

@@ -2,23 +2,32 @@ import { formatDate } from '@airport/domain/time';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionSheet } from '../../components/action-sheet';
 import { FieldRow } from '../../components/forms/field-frame';
 import { PickerField } from '../../components/forms/picker-field';
+import { Text } from '../../components/text';
 import { useDatabaseQuery } from '../../database/database-hooks';
 import { listTrips } from '../../database/trip-repository';
+import { spacing } from '../../theme/metrics';
 
 interface TripFieldProps {
   tripId: string | null;
   onChange: (tripId: string | null) => void;
 }
 
-/** Renders nothing while there is no trip to link. */
-export function TripField({ tripId, onChange }: TripFieldProps): ReactElement | null {
+export function TripField({ tripId, onChange }: TripFieldProps): ReactElement {
   const trips = useDatabaseQuery(['packingTripOptions'], listTrips);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (trips.length === 0) return null;
+
+  if (trips.length === 0) {
+    return (
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
+        Once you have a trip, you can link this list to it.
+      </Text>
+    );
+  }
 
   return (
     <>
@@ -48,3 +57,5 @@ export function TripField({ tripId, onChange }: TripFieldProps): ReactElement | 
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginHorizontal: spacing.xs } });

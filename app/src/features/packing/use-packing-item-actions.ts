@@ -13,6 +13,7 @@ import {
 } from '../../database/packing-repository';
 import type { RowMove } from '../../database/sort-order';
 import { playHaptic } from '../../platform/haptics';
+import { ADD_FIELD_CLEARANCE } from './add-item-field';
 
 interface PackingItemActions {
   addItems: (texts: string[]) => boolean;
@@ -20,6 +21,10 @@ interface PackingItemActions {
   moveItem: (move: RowMove) => boolean;
   deleteItem: (item: PackingItem) => void;
   uncheckAllItems: () => void;
+}
+
+function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ message, action: { label: 'Undo', onPress: onUndo }, bottomClearance: ADD_FIELD_CLEARANCE });
 }
 
 /** The actions read current rows from the database, so their identity is stable and memoized rows stay memoized. */
@@ -35,7 +40,7 @@ export function usePackingItemActions(listId: string): PackingItemActions {
     function restoreItem(item: PackingItem): void {
       if (listItems().length < MAX_PACKING_ITEM_COUNT)
         write((transaction) => restorePackingItem(transaction, item));
-      else showToast({ message: PACKING_LIMIT_MESSAGE, isError: true });
+      else showToast({ message: PACKING_LIMIT_MESSAGE, isError: true, bottomClearance: ADD_FIELD_CLEARANCE });
     }
 
     return {
@@ -50,19 +55,13 @@ export function usePackingItemActions(listId: string): PackingItemActions {
 
       deleteItem(item) {
         if (!write((transaction) => deletePackingItem(transaction, item.id))) return;
-        showToast({
-          message: `Deleted ${item.text}`,
-          action: { label: 'Undo', onPress: () => restoreItem(item) },
-        });
+        showUndoToast(`Deleted ${item.text}`, () => restoreItem(item));
       },
 
       uncheckAllItems() {
         const checkedIds = listItems().flatMap((item) => (item.checked ? [item.id] : []));
         if (!setChecked(checkedIds, false)) return;
-        showToast({
-          message: 'Unchecked everything',
-          action: { label: 'Undo', onPress: () => setChecked(checkedIds, true) },
-        });
+        showUndoToast('Unchecked everything', () => setChecked(checkedIds, true));
       },
     };
   }, [database, listId, write]);

@@ -73,7 +73,7 @@ export function CitySearchModal({
       getRowKey={getCityKey}
       getSectionTitle={(_city, searchText) => (searchText.trim() === '' ? 'Suggestions' : undefined)}
       renderRow={renderCity}
-      noMatchMessage="Check the spelling, or try a larger city nearby."
+      noMatchMessage="Check the spelling, or try a larger city in the same time zone."
       onClose={onClose}
     />
   );

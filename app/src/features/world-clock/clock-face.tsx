@@ -4,8 +4,8 @@ import Svg, { Circle, Line } from 'react-native-svg';
 
 import { darkColors, lightColors } from '../../theme/colors';
 
-const SIZE = 48;
-const CENTER = SIZE / 2;
+const VIEW_BOX_SIZE = 48;
+const CENTER = VIEW_BOX_SIZE / 2;
 
 /** The colors tell day from night in the city, so they do not follow the theme. */
 const FACE_COLORS = {
@@ -13,7 +13,7 @@ const FACE_COLORS = {
   night: { dial: darkColors.infoSoft, hands: darkColors.text, pivot: darkColors.warning },
 };
 
-export function ClockFace({ reading }: { reading: ClockReading }): ReactElement {
+export function ClockFace({ reading, size }: { reading: ClockReading; size: number }): ReactElement {
   const { dial, hands, pivot } = FACE_COLORS[reading.isDaytime ? 'day' : 'night'];
   const hour = Number(reading.localDateTime.slice(11, 13));
   const minute = Number(reading.localDateTime.slice(14, 16));
@@ -34,7 +34,7 @@ export function ClockFace({ reading }: { reading: ClockReading }): ReactElement 
   }
 
   return (
-    <Svg width={SIZE} height={SIZE} aria-hidden>
+    <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`} aria-hidden>
       <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={dial} />
       {renderHand(hour * 30 + minute / 2, 11, 3)}
       {renderHand(minute * 6, 17, 2)}

@@ -36,7 +36,7 @@ export function ClockRow({ city, reading, hasNamesake, ...interactionProps }: Cl
       style={[styles.row, isStacked && styles.stackedRow]}
       {...interactionProps}
     >
-      {!isNarrow && <ClockFace reading={reading} />}
+      {!isNarrow && <ClockFace reading={reading} size={48} />}
       <View style={[styles.labels, !isStacked && styles.fill]}>
         <Text variant="headline">{city.name}</Text>
         {hasNamesake && (
@@ -49,7 +49,10 @@ export function ClockRow({ city, reading, hasNamesake, ...interactionProps }: Cl
           {reading.dayLabel} · {formatClockOffset(reading.offsetMinutes).replaceAll(' ', '\u00A0')}
         </Text>
       </View>
-      <ClockTime localDateTime={reading.localDateTime} variant="title" />
+      <View style={isStacked ? styles.stackedTime : styles.time}>
+        {isNarrow && <ClockFace reading={reading} size={22} />}
+        <ClockTime localDateTime={reading.localDateTime} variant="title" />
+      </View>
     </Touchable>
   );
 }
@@ -65,6 +68,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
+  time: { alignItems: 'flex-end' },
+  stackedTime: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   labels: { gap: 1 },
   fill: { flex: 1, paddingLeft: spacing.xs },
 });

@@ -93,7 +93,7 @@ export function WorldClockScreen({ navigation }: ScreenProps<'WorldClock'>): Rea
           <StateView
             icon={Globe}
             title="No cities yet"
-            message="See the time at home, or wherever you fly next."
+            message="See what time it is back home, or wherever you’re flying next."
           >
             <Button label="Add a city" icon={Plus} onPress={openSearch} />
           </StateView>
