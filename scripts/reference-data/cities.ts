@@ -1,5 +1,4 @@
 import { countries, type TCountryCode } from 'countries-list';
-import moment from 'moment-timezone';
 
 import { createIndexKey, createSearchKey } from '../../domain/src/text';
 import {
@@ -11,7 +10,13 @@ import {
   TIME_ZONES,
   ZONE_CITY_NAMES,
 } from './city-overrides';
-import { CURRENT_ZONES, findCurrentZone, getZoneLocationName } from './city-zones';
+import {
+  ALL_ZONES,
+  CURRENT_ZONES,
+  findCurrentZone,
+  findZoneCountryCode,
+  getZoneLocationName,
+} from './city-zones';
 import { readPackageJson, serializeRows, writeJsonFile } from './json-files';
 
 interface CityRecord {
@@ -68,7 +73,7 @@ function loadZoneCities(cities: SourceCity[]): SourceCity[] {
   const records = readPackageJson<ZoneRecord[]>('@vvo/tzdb/raw-time-zones.json');
   return CURRENT_ZONES.filter((tz) => !coveredZones.has(tz)).map((tz) => {
     const record = records.find(({ name }) => name === tz);
-    const countryCode = record?.countryCode ?? moment.tz.zone(tz)?.countries()[0];
+    const countryCode = record?.countryCode ?? findZoneCountryCode(tz);
     if (!countryCode) throw new Error(`Zone has no country (tz=${tz})`);
     const alias = getZoneLocationName(tz);
     return {
@@ -110,7 +115,7 @@ function rankCities(cities: SourceCity[]): (SourceCity & { region: string })[] {
 
 /** Maps each zone name, old ones included, to the index of the city it is named for, or else of its largest city. */
 function createZoneIndex(cities: SourceCity[]): [zone: string, cityIndex: number][] {
-  return moment.tz.names().flatMap((zone) => {
+  return ALL_ZONES.flatMap((zone) => {
     const tz = findCurrentZone(zone);
     if (!tz) return [];
     const locationKey = createSearchKey(getZoneLocationName(tz));

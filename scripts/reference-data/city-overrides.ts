@@ -1,5 +1,5 @@
 /** Corrections to the city-timezones table. A key is `<ISO 3166-1 code>/<name in the source>`. */
-import { HOME_CITY } from '../../domain/src/cities/clock-city';
+import { HOME_AIRPORT } from '../../domain/src/airports/home-airport';
 
 /** Current English names. The source's name remains searchable. */
 export const NAMES: Record<string, string> = {
@@ -82,12 +82,12 @@ export const ZONE_CITY_NAMES: Record<string, string> = {
 /** `population` is approximate, and only sets the rank. */
 export const ADDED_CITIES = [
   {
-    name: HOME_CITY.name,
+    name: 'St. Thomas',
     alias: 'Charlotte Amalie',
     countryCode: 'VI',
-    tz: HOME_CITY.tz,
+    tz: HOME_AIRPORT.tz,
     population: 42_000,
   },
-  { name: 'Cruz Bay', alias: 'St. John', countryCode: 'VI', tz: HOME_CITY.tz, population: 3000 },
+  { name: 'Cruz Bay', alias: 'St. John', countryCode: 'VI', tz: HOME_AIRPORT.tz, population: 3000 },
   { name: 'Road Town', alias: 'Tortola', countryCode: 'VG', tz: 'America/Tortola', population: 15_000 },
 ];

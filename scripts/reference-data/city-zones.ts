@@ -1,5 +1,8 @@
 import moment from 'moment-timezone';
 
+/** Includes old names. */
+export const ALL_ZONES = moment.tz.names();
+
 /** The zones of tzdb's zone.tab and zone1970.tab, which are the current names. */
 export const CURRENT_ZONES = [
   ...new Set(moment.tz.countries().flatMap((countryCode) => moment.tz.zonesForCountry(countryCode))),
@@ -21,6 +24,10 @@ const currentZonesByCldrId = new Map(CURRENT_ZONES.map((zone) => [getCldrId(zone
 export function findCurrentZone(timeZone: string): string | undefined {
   if (CURRENT_ZONES.includes(timeZone)) return timeZone;
   return currentZonesByCldrId.get(getCldrId(timeZone) ?? timeZone);
+}
+
+export function findZoneCountryCode(timeZone: string): string | undefined {
+  return moment.tz.zone(timeZone)?.countries()[0];
 }
 
 /** Returns "New York" for "America/New_York". */

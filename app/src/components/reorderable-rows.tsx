@@ -24,7 +24,13 @@ const CELL_ANIMATIONS = { opacity: 1 };
 
 type ListProps<Row> = Pick<
   FlatListProps<Row>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'onContentSizeChange'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'onContentSizeChange'
+  | 'onEndReached'
+  | 'onEndReachedThreshold'
+  | 'onScrollBeginDrag'
 >;
 
 interface ReorderableRowsProps<Row> extends RowCallbacks<Row>, ListProps<Row> {

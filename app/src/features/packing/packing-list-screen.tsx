@@ -47,8 +47,12 @@ export function PackingListScreen({ navigation, route }: ScreenProps<'PackingLis
     return isScrollPendingRef.current;
   }
 
+  // A virtualized list grows in batches, so this repeats until the end is reached or the user scrolls.
   function scrollToAppendedItems(_contentWidth: number, contentHeight: number): void {
     if (isScrollPendingRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+  }
+
+  function cancelPendingScroll(): void {
     isScrollPendingRef.current = false;
   }
 
@@ -74,6 +78,9 @@ export function PackingListScreen({ navigation, route }: ScreenProps<'PackingLis
         onDelete={deleteItem}
         onEdit={editItem}
         onContentSizeChange={scrollToAppendedItems}
+        onEndReached={cancelPendingScroll}
+        onEndReachedThreshold={0.1}
+        onScrollBeginDrag={cancelPendingScroll}
         ListHeaderComponent={
           hasItems ? <PackingSummaryCard list={list} onUncheckAll={uncheckAllItems} /> : null
         }
