@@ -4,6 +4,13 @@ import { screen } from '@testing-library/react-native';
 import { createFakeApiClient } from '../fakes/fake-api-client';
 import { advanceTime, confirmPicker, DEFAULT_NOW, press, renderApp } from '../render-app';
 
+export const MIAMI_SEARCH = {
+  originCode: 'STT',
+  destinationCode: 'MIA',
+  departureDate: '2027-01-11',
+  passengerCount: 1,
+};
+
 export const LIVE_SEARCH_URL =
   'https://skyscanner.net/g/referrals/v1/flights/day-view/?origin=STT&destination=MIA&outboundDate=2027-01-11&adultsv2=1';
 

@@ -1,99 +1,19 @@
-import type { FareSearch } from '@airport/domain/fares';
 import { MINUTE_MS } from '@airport/domain/time';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../src/api/api-error';
-import { DealsScreen } from '../../src/features/deals/deals-screen';
 import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
 import { advanceTime, openTab, press, setAppState } from '../render-app';
 import {
   buildFareResults,
   buildOffer,
-  chooseDate,
   getOfferLabels,
   LIVE_SEARCH_URL,
+  MIAMI_SEARCH,
   renderDeals,
   searchMiami,
 } from './deals-actions';
-
-const MIAMI_SEARCH = {
-  originCode: 'STT',
-  destinationCode: 'MIA',
-  departureDate: '2027-01-11',
-  passengerCount: 1,
-};
-
-describe('form', () => {
-  it('swaps the airports', async () => {
-    const { fares } = await renderDeals();
-    await press('Miami');
-
-    await press('Swap airports');
-    await press('Search fares');
-
-    expect(fares.searchFares).toHaveBeenCalledWith({
-      ...MIAMI_SEARCH,
-      originCode: 'MIA',
-      destinationCode: 'STT',
-    });
-  });
-
-  it('searches one way after the return is removed', async () => {
-    const { fares } = await renderDeals();
-    await chooseDate('Return (optional)', '2027-01-15');
-
-    await press('Remove return');
-    await searchMiami();
-
-    expect(fares.searchFares).toHaveBeenCalledWith(MIAMI_SEARCH);
-  });
-
-  it('clears an error when its field is corrected', async () => {
-    await renderDeals();
-    await press('Search fares');
-
-    await press('Miami');
-
-    expect(screen.queryByRole('alert')).toBeNull();
-  });
-
-  it('keeps its values while offline', async () => {
-    const { setOnline } = await renderDeals();
-    await press('Miami');
-
-    await setOnline(false);
-    await setOnline(true);
-
-    expect(screen.getByText('MIA · Miami')).toBeOnTheScreen();
-  });
-});
-
-describe('route parameters', () => {
-  async function navigateToDeals(params: Partial<FareSearch>) {
-    const { navigation } = screen.UNSAFE_getByType(DealsScreen).props;
-    await act(async () => navigation.navigate('Deals', params));
-    await advanceTime(50);
-  }
-
-  it('shows results for a complete search without a tap', async () => {
-    const { fares } = await renderDeals();
-
-    await navigateToDeals({ originCode: 'STT', destinationCode: 'MIA', departureDate: '2027-01-11' });
-
-    expect(fares.searchFares).toHaveBeenCalledWith(MIAMI_SEARCH);
-    expect(getOfferLabels()).toHaveLength(1);
-  });
-
-  it('shows the form for a search whose date has passed', async () => {
-    const { fares } = await renderDeals();
-
-    await navigateToDeals({ ...MIAMI_SEARCH, departureDate: '2027-01-09' });
-
-    expect(screen.getByText('Sat, Jan 9')).toBeOnTheScreen();
-    expect(fares.searchFares).not.toHaveBeenCalled();
-  });
-});
 
 describe('results', () => {
   it('states times, stops, duration, the price per person and the total', async () => {
