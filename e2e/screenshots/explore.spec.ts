@@ -56,11 +56,16 @@ for (const [state, { storage, text }] of Object.entries(LOCATION_STATES)) {
   });
 }
 
-test('offline, with an ad', async ({ page, openApp, goOffline, captureScreen }) => {
-  await setStorage(page, { sampleAd: 'true' });
+test('a late ad, then offline', async ({ page, openApp, goOffline, captureScreen }) => {
   await openExplore(page, openApp);
+  const firstRow = page.getByTestId('place-row').first();
+  const rowTopWithoutAd = (await firstRow.boundingBox())?.y;
+  // The sample ad loads on the next render.
+  await page.evaluate(() => localStorage.setItem('sampleAd', 'true'));
   await page.getByRole('button', { name: 'History', exact: true }).click();
+  await expect(page.getByText('Sample ad').last()).toBeInViewport();
   await captureScreen('explore-ad');
+  expect((await firstRow.boundingBox())?.y).toBe(rowTopWithoutAd);
   await goOffline();
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await captureScreen('explore-offline');
@@ -75,13 +80,15 @@ test('map unavailable', async ({ page, openApp, captureScreen }) => {
 
 test('sheet dragged down', async ({ page, openApp, captureScreen }) => {
   await openExplore(page, openApp);
-  const handle = page.getByRole('button', { name: 'Beaches, 13 places' });
+  const handle = page.getByRole('heading', { name: 'Beaches' });
   await handle.hover();
   await page.mouse.down();
   await page.mouse.move(195, 640, { steps: 12 });
   await page.mouse.up();
-  await expect.poll(async () => (await handle.boundingBox())?.y).toBeGreaterThan(550);
   await captureScreen('explore-collapsed');
+  expect((await handle.boundingBox())?.y).toBeGreaterThan(550);
+  await page.getByLabel('Show more of the list').click();
+  await expect.poll(async () => (await handle.boundingBox())?.y).toBeLessThan(450);
 });
 
 test('search', async ({ page, openApp, captureScreen }) => {

@@ -58,7 +58,7 @@ it('totals $63 for three people with four bags to Red Hook by day', async () => 
   pressRepeatedly('Increase passengers', 2);
   pressRepeatedly('Increase bags', 4);
 
-  expect(screen.getByLabelText('Total $63: 3 fares × $17 + 4 bags × $3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total $63. Fares $51, Bags $12, Night $0')).toBeOnTheScreen();
 });
 
 it('adds the night surcharge', async () => {
@@ -67,7 +67,7 @@ it('adds the night surcharge', async () => {
 
   await press('Night ride');
 
-  expect(screen.getByLabelText('Total $14: 1 fare × $11 + 1 at night × $3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total $14. Fares $11, Bags $0, Night $3')).toBeOnTheScreen();
 });
 
 it('states the date of the tariff', async () => {

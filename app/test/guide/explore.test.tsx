@@ -110,7 +110,7 @@ describe('a place', () => {
 
     await press('Taxi from the airport');
 
-    expect(screen.getByLabelText('Total $18: 1 fare × $18')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total $18. Fares $18, Bags $0, Night $0')).toBeOnTheScreen();
   });
 });
 

@@ -7,31 +7,19 @@ export interface TaxiRide {
   isAtNight: boolean;
 }
 
-export interface TaxiCharge {
-  kind: 'passengers' | 'bags' | 'night';
-  quantity: number;
-  unitPriceUsd: number;
-  amountUsd: number;
-}
-
 export interface TaxiFare {
-  /** Only the charges that apply. */
-  charges: TaxiCharge[];
+  passengersUsd: number;
+  bagsUsd: number;
+  nightUsd: number;
   totalUsd: number;
 }
 
-function createCharge(kind: TaxiCharge['kind'], quantity: number, unitPriceUsd: number): TaxiCharge {
-  return { kind, quantity, unitPriceUsd, amountUsd: quantity * unitPriceUsd };
-}
-
 export function calculateTaxiFare({ destination, passengerCount, bagCount, isAtNight }: TaxiRide): TaxiFare {
-  const passengerFareUsd = passengerCount === 1 ? destination.singleFareUsd : destination.groupFareUsd;
-  const charges = [
-    createCharge('passengers', passengerCount, passengerFareUsd),
-    createCharge('bags', bagCount, TAXI_TARIFF.bagFeeUsd),
-    createCharge('night', isAtNight ? passengerCount : 0, TAXI_TARIFF.nightSurchargeUsd),
-  ].filter(({ quantity }) => quantity > 0);
-  return { charges, totalUsd: charges.reduce((sumUsd, { amountUsd }) => sumUsd + amountUsd, 0) };
+  const farePerPassengerUsd = passengerCount === 1 ? destination.singleFareUsd : destination.groupFareUsd;
+  const passengersUsd = passengerCount * farePerPassengerUsd;
+  const bagsUsd = bagCount * TAXI_TARIFF.bagFeeUsd;
+  const nightUsd = isAtNight ? passengerCount * TAXI_TARIFF.nightSurchargeUsd : 0;
+  return { passengersUsd, bagsUsd, nightUsd, totalUsd: passengersUsd + bagsUsd + nightUsd };
 }
 
 export function formatPassengerFares({ singleFareUsd, groupFareUsd }: TaxiDestination): string {

@@ -1,24 +1,24 @@
-import type { TaxiCharge, TaxiFare } from '@airport/domain/taxi';
+import type { TaxiFare } from '@airport/domain/taxi';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HeroCard } from '../../components/hero-card';
 import { Text } from '../../components/text';
 import { spacing } from '../../theme/metrics';
 
-function formatCharge({ kind, quantity, unitPriceUsd }: TaxiCharge): string {
-  const plural = quantity === 1 ? '' : 's';
-  const label = { passengers: `fare${plural}`, bags: `bag${plural}`, night: 'at night' }[kind];
-  return `${quantity} ${label} × $${unitPriceUsd}`;
-}
-
+/** Charges of $0 are shown too, so that the card's height is constant and the steppers below do not move. */
 export function TaxiTotalCard({ fare }: { fare: TaxiFare }): ReactElement {
-  const breakdown = fare.charges.map(formatCharge).join(' + ');
+  const charges = [
+    { label: 'Fares', amountUsd: fare.passengersUsd },
+    { label: 'Bags', amountUsd: fare.bagsUsd },
+    { label: 'Night', amountUsd: fare.nightUsd },
+  ];
+  const breakdown = charges.map(({ label, amountUsd }) => `${label} $${amountUsd}`).join(', ');
   return (
     <HeroCard
       accessible
       aria-live="polite"
-      aria-label={`Total $${fare.totalUsd}: ${breakdown}`}
+      aria-label={`Total $${fare.totalUsd}. ${breakdown}`}
       style={styles.card}
     >
       <Text variant="overline" color="onHeroSecondary">
@@ -27,12 +27,24 @@ export function TaxiTotalCard({ fare }: { fare: TaxiFare }): ReactElement {
       <Text variant="display" color="onHero" hasTabularDigits>
         ${fare.totalUsd}
       </Text>
-      {/* One line at any length, so that the steppers below stay in position between taps. */}
-      <Text variant="caption" weight="medium" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
-        {breakdown}
-      </Text>
+      <View style={styles.charges}>
+        {charges.map(({ label, amountUsd }) => (
+          <View key={label} style={styles.charge}>
+            <Text variant="caption" color="onHero">
+              {label}
+            </Text>
+            <Text variant="headline" color="onHero" hasTabularDigits maxFontSizeMultiplier={1.6}>
+              ${amountUsd}
+            </Text>
+          </View>
+        ))}
+      </View>
     </HeroCard>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  charges: { flexDirection: 'row', marginTop: spacing.xs },
+  charge: { flex: 1 },
+});

@@ -1,4 +1,5 @@
 import type { Place, PlaceCategory } from '@airport/domain/places';
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -25,7 +26,8 @@ const ESTIMATED_CONTROLS_HEIGHT = 102;
 export function ExploreScreen({ navigation }: ScreenProps<'Explore'>): ReactElement {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [screenHeight, measureScreen] = useLayoutHeight(window.height);
+  const tabBarHeight = useBottomTabBarHeight();
+  const [screenHeight, measureScreen] = useLayoutHeight(window.height - tabBarHeight);
   const [controlsHeight, measureControls] = useLayoutHeight(insets.top + ESTIMATED_CONTROLS_HEIGHT);
   const [adHeight, measureAd] = useLayoutHeight(0);
   const [category, setCategory] = useState<PlaceCategory>('beaches');
@@ -82,11 +84,7 @@ export function ExploreScreen({ navigation }: ScreenProps<'Explore'>): ReactElem
 
   const listHeader =
     places.length + topicIds.length === 0 ? (
-      <StateView
-        icon={SearchX}
-        title="No matches"
-        message="Try a name, or a word like “snorkel” or “ferry”."
-      />
+      <StateView icon={SearchX} title="No matches" message="Try a name, or a word like “snorkel”." />
     ) : (
       <>
         <LocationNotice {...location} />

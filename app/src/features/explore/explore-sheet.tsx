@@ -1,9 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type PropsWithChildren, type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 
+import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
-import { Touchable } from '../../components/touchable';
 import { radii, SCREEN_MARGIN, shadows, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { SHEET_INDEXES, type SheetLayout } from './sheet-layout';
@@ -15,25 +17,28 @@ interface SheetHandleProps {
   onChangeIndex: (index: number) => void;
 }
 
-/** A tap does what a drag does, for screen readers among others. */
+/** Its button does what a drag does, for screen readers among others. */
 function SheetHandle({ title, caption, index, onChangeIndex }: SheetHandleProps): ReactElement {
   const styles = useStyles();
   const isExpanded = index === SHEET_INDEXES.expanded;
   return (
-    <Touchable
-      aria-label={`${title}, ${caption}`}
-      aria-expanded={isExpanded}
-      onPress={() => onChangeIndex(isExpanded ? SHEET_INDEXES.half : index + 1)}
-      style={styles.handle}
-    >
+    <View style={styles.handle}>
       <View style={styles.indicator} />
       <View style={styles.titleRow}>
-        <Text variant="title">{title}</Text>
+        <Text variant="title" role="heading" style={styles.title}>
+          {title}
+        </Text>
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {caption}
         </Text>
+        <IconButton
+          icon={isExpanded ? ChevronDown : ChevronUp}
+          color="textSecondary"
+          accessibilityLabel={isExpanded ? 'Show the map' : 'Show more of the list'}
+          onPress={() => onChangeIndex(isExpanded ? SHEET_INDEXES.half : index + 1)}
+        />
       </View>
-    </Touchable>
+    </View>
   );
 }
 
@@ -80,7 +85,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  handle: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
+  handle: { paddingTop: spacing.sm },
   indicator: {
     alignSelf: 'center',
     width: 36,
@@ -90,8 +95,9 @@ const useStyles = createStyleHook((colors) => ({
   },
   titleRow: {
     flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    gap: spacing.md,
+    alignItems: 'center',
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: spacing.md,
   },
+  title: { flex: 1 },
 }));

@@ -7,7 +7,9 @@ import type { MapCamera } from '../../platform/platform-components';
 /** With MapLibre's 512-point tiles, at the latitude of St. Thomas. */
 const METERS_PER_POINT_AT_ZOOM_0 = 78_272 * Math.cos((HOME_AIRPORT.lat * Math.PI) / 180);
 const MARKER_SPACING = 48;
-const EDGE_PADDING = 32;
+const HORIZONTAL_PADDING = 32;
+/** Keeps markers below the "Offline" label. */
+const VERTICAL_PADDING = 58;
 const PLACE_ZOOM = 12.5;
 const MAX_ZOOM = 17;
 
@@ -35,8 +37,8 @@ export function getOverviewCamera(places: Place[], viewport: Viewport): MapCamer
     center: { lat: (southwest.lat + northeast.lat) / 2, lon: (southwest.lon + northeast.lon) / 2 },
     zoom: Math.min(
       PLACE_ZOOM,
-      getZoom(getDistanceM(southwest, southeast), viewport.width - 2 * EDGE_PADDING),
-      getZoom(getDistanceM(northeast, southeast), viewport.height - 2 * EDGE_PADDING),
+      getZoom(getDistanceM(southwest, southeast), viewport.width - 2 * HORIZONTAL_PADDING),
+      getZoom(getDistanceM(northeast, southeast), viewport.height - 2 * VERTICAL_PADDING),
     ),
   };
 }

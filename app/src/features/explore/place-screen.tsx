@@ -72,7 +72,7 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
       </ScrollView>
       <View style={styles.footer}>
         <Button
-          label="Directions"
+          label={place.island === 'Hassel Island' ? 'Show in Maps' : 'Directions'}
           icon={Navigation}
           onPress={() => openUrl(createMapsUrl({ coordinates: place, name: place.name }))}
         />
@@ -117,5 +117,10 @@ const useStyles = createStyleHook((colors) => ({
   section: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
   labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   description: { fontSize: 16, lineHeight: 24 },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.sm,
+  },
 }));

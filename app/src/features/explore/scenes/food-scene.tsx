@@ -21,7 +21,7 @@ export function FoodScene(): ReactElement {
       <Path d="M170 170c50-6 80-30 130-28s64 10 90 6v22Z" fill="#8A3F72" />
       <Rect y="168" width="390" height="82" fill="#B04F78" />
       <Path d="M82 175h56M92 183h36M100 191h20" stroke="#FFD79A" strokeWidth="2.5" strokeLinecap="round" />
-      <Path d="M0 80Q40 72 70 47Q226 134 390 46" stroke={SILHOUETTE_COLOR} strokeWidth="1.2" fill="none" />
+      <Path d="M0 4 70 47Q226 134 390 46" stroke={SILHOUETTE_COLOR} strokeWidth="1.2" fill="none" />
       {BULB_POSITIONS.map(({ x, y }) => (
         <G key={x} fill="#FFE9A8">
           <Circle cx={x} cy={y} r="9" opacity={0.25} />

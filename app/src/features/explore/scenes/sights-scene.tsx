@@ -25,10 +25,10 @@ export function SightsScene(): ReactElement {
       <Rect y="167" width="390" height="83" fill="#1C9CC0" />
       <Sailboat x={56} y={186} scale={0.8} />
       <Sailboat x={112} y={178} scale={0.5} />
-      <Path d="M140 196c60-8 90-50 140-70s70-30 110-30v154H140Z" fill="#4DAE7B" />
+      <Path d="M96 218c90-16 134-72 184-92s70-30 110-30v154H96Z" fill="#4DAE7B" />
       <Path d="M60 226c80-10 130-44 190-48s90-34 140-40v112H60Z" fill="#248A64" />
       <Path d="M0 208c50-8 90 10 160 8s150-30 230-22v56H0Z" fill="#12644E" />
-      <Path d="M60 214 390 58M352 76v28M344 78l16-6" stroke={CABLE_COLOR} strokeWidth="1.6" fill="none" />
+      <Path d="M30 228 390 58M352 76v28" stroke={CABLE_COLOR} strokeWidth="1.6" fill="none" />
       <CableCar x={208} y={144} color="#FFC247" />
       <CableCar x={284} y={108} color="#F2674F" />
     </>
