@@ -59,6 +59,7 @@ for (const [state, { storage, text }] of Object.entries(LOCATION_STATES)) {
 test('a late ad, then offline', async ({ page, openApp, goOffline, captureScreen }) => {
   await openExplore(page, openApp);
   const firstRow = page.getByTestId('place-row').first();
+  await captureScreen('explore-without-ad');
   const rowTopWithoutAd = (await firstRow.boundingBox())?.y;
   // The sample ad loads on the next render.
   await page.evaluate(() => localStorage.setItem('sampleAd', 'true'));

@@ -86,8 +86,8 @@ export function MapView(props: MapViewProps): ReactElement {
       data-rendering={isRendering || land.status === 'loading'}
       style={{ position: 'absolute', inset: 0, zIndex: 0, pointerEvents: isInteractive ? 'auto' : 'none' }}
     >
-      {/* Without the opacity, headless Chromium omits a strip of the canvas when an opaque view overlaps it. */}
-      <div ref={containerRef} style={{ height: '100%', opacity: 0.999 }} />
+      {/* Without a rotation, headless Chromium omits a strip of the canvas when an opaque view overlaps it. */}
+      <div ref={containerRef} style={{ height: '100%', rotate: '0.001deg' }} />
       {map && land.status === 'loaded' && <IslandLabels map={map} colorScheme={colorScheme} />}
       {map &&
         markers.map((marker, index) => (
