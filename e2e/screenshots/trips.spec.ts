@@ -76,6 +76,11 @@ test('current trip', async ({ page, captureScreen }) => {
   await getButton(page, 'Undo').click();
   await getButton(page, 'Edit trip').click();
   await captureScreen('trip-editor');
+  await startSwipe(getButton(page, /^Island Rentals/));
+  await page.mouse.up();
+  await expect(getButton(page, /^Island Rentals/)).toBeHidden();
+  await getButton(page, 'Undo').click();
+  await expect(getButton(page, /^Island Rentals/)).toBeVisible();
   await getButton(page, 'Delete trip').click();
   await captureScreen('trip-delete-confirmation');
   await getButton(page, 'Delete').click();

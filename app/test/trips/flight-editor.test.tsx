@@ -70,6 +70,14 @@ it('saves the leg that the user chooses among several', async () => {
   ]);
 });
 
+it('clears the looked-up times when the number changes to an unknown flight', async () => {
+  await startWithAa943();
+
+  await typeText('Flight number', 'AA9431');
+
+  expect(screen.getByLabelText('Departure time')).toHaveAccessibilityValue({ text: 'Choose time' });
+});
+
 it('extends a trip that began as a flight to cover the return', async () => {
   const { device } = await startWithAa943([buildLeg(), buildReturnLeg('AA1391', '2027-01-17')]);
   await saveEditor();

@@ -46,11 +46,27 @@ export function FlightForm({
   const [isLookupActive, setIsLookupActive] = useState(false);
   // Neither a late lookup response nor a changed departure date overwrites these fields.
   const [manualChanges, setManualChanges] = useState<Partial<FlightFormValues>>({});
+  const [isFilledByLookup, setIsFilledByLookup] = useState(false);
   const flightNumber = parseFlightNumber(values.number) ?? '';
   const debouncedNumber = useDebouncedText(flightNumber);
 
+  /** The route and times that a lookup found for one number must not be saved under another. */
+  function clearLookupValues(): void {
+    const { origin, destination, departTime, arriveTime } = initialValues;
+    setIsFilledByLookup(false);
+    setValues({
+      origin,
+      destination,
+      departTime,
+      arriveTime,
+      arriveDate: values.departDate,
+      ...manualChanges,
+    });
+  }
+
   function changeNumber(numberText: string): void {
     setIsLookupActive(true);
+    if (isFilledByLookup && parseFlightNumber(numberText) !== flightNumber) clearLookupValues();
     const airline = findAirlineName(numberText);
     if (airline) setValues({ airline });
   }
@@ -70,6 +86,7 @@ export function FlightForm({
   function selectLeg(leg: FlightLeg): void {
     const { airline, origin, destination, departTime, arriveDate, arriveTime } = convertLegToForm(leg);
     setManualChanges({});
+    setIsFilledByLookup(true);
     setValues({ airline, origin, destination, departTime, arriveDate, arriveTime });
   }
 
