@@ -21,8 +21,9 @@ export function buildTrip(overrides: Partial<TripWithItems> = {}): TripWithItems
 /** Cities and zones follow `from` and `to`, and the id follows `number`. */
 export function buildSegment(overrides: Partial<FlightSegment> = {}): FlightSegment {
   const { number = 'AA943', from = 'MIA', to = 'STT' } = overrides;
-  const origin = findAirport(from)!;
-  const destination = findAirport(to)!;
+  const origin = findAirport(from);
+  const destination = findAirport(to);
+  if (!origin || !destination) throw new Error(`Unknown airport code (from=${from}, to=${to})`);
   return {
     id: number,
     tripId: 'summer',

@@ -48,7 +48,7 @@ function readTables({ sqlDatabase }: FakeDevice) {
     `select name from sqlite_master where type = 'table' and name not glob '__*'`,
   );
   return Object.fromEntries(
-    tableList!.values.map(([tableName]) => {
+    (tableList?.values ?? []).map(([tableName]) => {
       const [result] = sqlDatabase.exec(`select * from ${tableName} order by 1`);
       const rows = result?.values.map((row) =>
         Object.fromEntries(result.columns.map((name, index) => [name, row[index]])),

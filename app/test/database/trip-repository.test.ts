@@ -15,10 +15,10 @@ import {
 import fc from 'fast-check';
 import type { z } from 'zod';
 
-import { describeInEachTimeZone } from '../../../domain/test/process-time-zone';
+import { DEVICE_TIME_ZONES, setProcessTimeZone } from '../../../domain/test/process-time-zone';
 import { buildRental, buildSegment, buildStay, buildTrip } from '../../../domain/test/trip-builders';
 import { openDatabase } from '../../src/database/open-database';
-import { findOrCreateTrip, findTrip, listTrips, saveTripItem } from '../../src/database/trip-repository';
+import { findOrCreateTrip, listTrips, saveTripItem } from '../../src/database/trip-repository';
 import { createFakeDevice } from '../fakes/fake-device';
 import { seedTrip } from '../trips/seed-trip';
 
@@ -59,31 +59,35 @@ interface RoundTripCase<Row> {
   convertToForm: (row: Row) => object;
 }
 
-/** Saves generated form values, then reopens the stored row in its form and saves it again. */
-async function assertRoundTrip<Row>(testCase: RoundTripCase<Row>) {
+/** Saves generated form values, then reopens the stored row in its form and saves it again. Returns the failure report, if any. */
+async function checkRoundTrip<Row>(testCase: RoundTripCase<Row>) {
   const { kind, valuesArbitrary, formSchema, rowSchema, getRows, convertToForm } = testCase;
   const { database } = await openSummerDatabase();
 
   function saveAndRead(values: object) {
     const record = { ...formSchema.parse(values), id: 'item', tripId: 'summer' };
     saveTripItem(database, { kind, record } as TripItem);
-    return rowSchema.parse(getRows(findTrip(database, 'summer')!)[0]);
+    return rowSchema.parse(listTrips(database).flatMap(getRows)[0]);
   }
 
-  fc.assert(
-    fc.property(valuesArbitrary, (values) => {
-      fc.pre(formSchema.safeParse(values).success);
-      const storedRow = saveAndRead(values);
-      expect(storedRow).toMatchObject(formSchema.parse(values));
-      expect(saveAndRead(convertToForm(storedRow))).toEqual(storedRow);
-    }),
-    PROPERTY_OPTIONS,
+  return fc.defaultReportMessage(
+    fc.check(
+      fc.property(valuesArbitrary, (values) => {
+        fc.pre(formSchema.safeParse(values).success);
+        const storedRow = saveAndRead(values);
+        expect(storedRow).toMatchObject(formSchema.parse(values));
+        expect(saveAndRead(convertToForm(storedRow))).toEqual(storedRow);
+      }),
+      PROPERTY_OPTIONS,
+    ),
   );
 }
 
-describeInEachTimeZone(() => {
-  it('changes nothing when any flight is saved, reopened and saved', () =>
-    assertRoundTrip({
+describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
+  setProcessTimeZone(timeZone);
+
+  it('changes nothing when any flight is saved, reopened and saved', async () => {
+    const failureReport = await checkRoundTrip({
       kind: 'flight',
       valuesArbitrary: fc.record({
         number: fc.stringMatching(/^(aa|B6|9k|JBU|ZZZ) ?[1-9][0-9]{0,3}$/),
@@ -101,10 +105,13 @@ describeInEachTimeZone(() => {
       rowSchema: flightSegmentSchema,
       getRows: (trip) => trip.flights,
       convertToForm: convertSegmentToForm,
-    }));
+    });
 
-  it('changes nothing when any hotel stay is saved, reopened and saved', () =>
-    assertRoundTrip({
+    expect(failureReport).toBeUndefined();
+  });
+
+  it('changes nothing when any hotel stay is saved, reopened and saved', async () => {
+    const failureReport = await checkRoundTrip({
       kind: 'hotel',
       valuesArbitrary: fc.record({
         hotelName: textArbitrary,
@@ -118,10 +125,13 @@ describeInEachTimeZone(() => {
       rowSchema: hotelStaySchema,
       getRows: (trip) => trip.hotels,
       convertToForm: convertStayToForm,
-    }));
+    });
 
-  it('changes nothing when any car rental is saved, reopened and saved', () =>
-    assertRoundTrip({
+    expect(failureReport).toBeUndefined();
+  });
+
+  it('changes nothing when any car rental is saved, reopened and saved', async () => {
+    const failureReport = await checkRoundTrip({
       kind: 'car',
       valuesArbitrary: fc.record({
         company: textArbitrary,
@@ -139,7 +149,10 @@ describeInEachTimeZone(() => {
       rowSchema: carRentalSchema,
       getRows: (trip) => trip.cars,
       convertToForm: convertRentalToForm,
-    }));
+    });
+
+    expect(failureReport).toBeUndefined();
+  });
 });
 
 it('reads 500 trips with their items in 4 statements', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { describeInEachTimeZone } from '../../../domain/test/process-time-zone';
+import { DEVICE_TIME_ZONES, setProcessTimeZone } from '../../../domain/test/process-time-zone';
 import { buildRental, buildSegment, buildTrip } from '../../../domain/test/trip-builders';
 import { formatPickerValue } from '../../src/platform/device/date-time-picker/picker-value';
 import { createFakeDevice } from '../fakes/fake-device';
@@ -14,7 +14,9 @@ const OVERNIGHT_FLIGHT = buildSegment({
   arrive: '2027-06-02T07:50',
 });
 
-describeInEachTimeZone((timeZone) => {
+describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
+  setProcessTimeZone(timeZone);
+
   it('shows the trip’s dates and each item’s local time', async () => {
     const device = await createFakeDevice({ locale: { timeZone } });
 

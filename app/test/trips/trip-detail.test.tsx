@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@airport/domain/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildLeg } from '../../../domain/test/builders';
-import { buildRental, buildSegment, buildStay, buildTrip } from '../../../domain/test/trip-builders';
+import { buildRental, buildSegment, buildTrip } from '../../../domain/test/trip-builders';
 import { advanceTime, press } from '../render-app';
 import { runAccessibilityAction } from '../row-actions';
 import { createLookupApiClient, readStoredTrips, renderTripDetail, renderTrips } from './trip-actions';
@@ -109,10 +109,10 @@ describe('a saved flight', () => {
 });
 
 it('opens an address in the maps app', async () => {
-  const stay = buildStay({ address: '1 Bay & Hill #2' });
-  const { services } = await renderTripDetail(buildTrip({ hotels: [stay] }));
+  const rental = buildRental({ pickupPlace: '1 Bay & Hill #2' });
+  const { services } = await renderTripDetail(buildTrip({ cars: [rental] }));
 
-  fireEvent.press(screen.getAllByText('1 Bay & Hill #2')[0]!);
+  await press('1 Bay & Hill #2');
 
   const mapsUrlPrefix = Platform.OS === 'ios' ? 'https://maps.apple.com/' : 'geo:0,0';
   expect(services.links.openUrl).toHaveBeenCalledWith(`${mapsUrlPrefix}?q=1%20Bay%20%26%20Hill%20%232`);

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { buildLeg } from '../../test/builders';
-import { describeInEachTimeZone } from '../../test/process-time-zone';
+import { DEVICE_TIME_ZONES, setProcessTimeZone } from '../../test/process-time-zone';
 import { buildRental, buildSegment, buildStay, buildTrip } from '../../test/trip-builders';
 import { formatDuration, getMinutesBetween } from '../time';
 import { carFormSchema, convertRentalToForm, createCarForm } from './car-form';
@@ -19,7 +19,9 @@ function getErrors(schema: z.ZodType, values: object) {
 
 const FLIGHT_VALUES = convertSegmentToForm(buildSegment());
 
-describeInEachTimeZone(() => {
+describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
+  setProcessTimeZone(timeZone);
+
   it.each([
     ['HND', '2027-06-01T17:00', 'EWR', '2027-06-01T16:45', '12 h 45 min'],
     ['LAX', '2027-06-01T23:40', 'JFK', '2027-06-02T07:50', '5 h 10 min'],

@@ -1,4 +1,4 @@
-import { describeInEachTimeZone } from '../../test/process-time-zone';
+import { DEVICE_TIME_ZONES, setProcessTimeZone } from '../../test/process-time-zone';
 import { buildRental, buildSegment, buildStay, buildTrip } from '../../test/trip-builders';
 import { createItineraryCalendar } from './itinerary-calendar';
 import { createItineraryText, createTripFileName } from './itinerary-text';
@@ -13,7 +13,9 @@ function getCalendarLines(overrides: Partial<TripWithItems>) {
     .split(/\r\n|\r|\n/);
 }
 
-describeInEachTimeZone(() => {
+describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
+  setProcessTimeZone(timeZone);
+
   it('writes each time in its own zone', () => {
     const trip = buildTrip({ flights: [buildSegment({ confirmation: 'QXK7LM' })], cars: [buildRental()] });
 

@@ -1,4 +1,4 @@
-import { describeInEachTimeZone } from '../../test/process-time-zone';
+import { DEVICE_TIME_ZONES, setProcessTimeZone } from '../../test/process-time-zone';
 import { buildRental, buildSegment, buildStay, buildTrip } from '../../test/trip-builders';
 import { createTimeline } from './timeline';
 import { formatDateRange, groupTrips } from './trip-dates';
@@ -8,7 +8,9 @@ function getEventKeys(items: Partial<TripWithItems>) {
   return createTimeline(buildTrip(items)).map((event) => event.key);
 }
 
-describeInEachTimeZone(() => {
+describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
+  setProcessTimeZone(timeZone);
+
   it('puts check-in after the flight in, and check-out before the flight home', () => {
     const flightHome = buildSegment({
       number: 'AA2',
