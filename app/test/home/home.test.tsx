@@ -6,7 +6,7 @@ import { setFlightFollowed } from '../../src/database/follow-repository';
 import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
 import { getRowLabels } from '../flights/board-actions';
-import { buildDeparture, FUTURE_SEGMENT, insertTrip } from '../following/saved-flights';
+import { buildDeparture, FUTURE_SEGMENT, INBOUND_SEGMENT, insertTrip } from '../following/saved-flights';
 import { advanceTime, press, renderApp } from '../render-app';
 
 const mockLoadAirportTable = jest.fn();
@@ -53,6 +53,18 @@ it('reads the card as one sentence, refined by the board', async () => {
   expect(screen.getByTestId('next-flight-card')).toHaveAccessibleName(
     'Your next flight · AA 1391. On time. Departs in 2 h 53 min. Gate 4. From St. Thomas, 4:05 PM AST. To Miami, 6:14 PM EST',
   );
+});
+
+it('opens the user’s own flight to St. Thomas with its departure gate', async () => {
+  const otherAirport = { timeZone: 'America/New_York', scheduled: '2027-01-10T14:50:00Z', gate: 'D12' };
+  await renderHomeWithTrip([buildFlight({ gate: '3', otherAirport })], {
+    now: '2027-01-10T13:50:00Z',
+    seedDatabase: (database) => insertTrip(database, [INBOUND_SEGMENT]),
+  });
+
+  await openNextFlight();
+
+  expect(screen.getByLabelText('Gate: D12')).toBeOnTheScreen();
 });
 
 describe('offline without cached flights', () => {

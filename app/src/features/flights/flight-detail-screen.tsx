@@ -22,6 +22,7 @@ import { FactCard } from '../../components/fact-card';
 import { DataAgeNotice, isQueryCurrent } from '../../components/flights/data-age-notice';
 import { getFlightConclusion } from '../../components/flights/flight-conclusion';
 import { FlightNotFound } from '../../components/flights/flight-not-found';
+import { getPrimarySide } from '../../components/flights/flight-status-label';
 import { FlightsPlaceholder } from '../../components/flights/flights-placeholder';
 import { LateInboundNotice } from '../../components/flights/late-inbound-notice';
 import { IconButton } from '../../components/icon-button';
@@ -104,13 +105,17 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
 
   const fetchedAt = legQuery.data?.fetchedAt;
   const isRecent = fetchedAt !== undefined && isDataRecent(fetchedAt, nowMs) && !legQuery.isMissingFromFeed;
+  // A passenger needs the departure gate, where someone who meets the flight needs the arrival.
+  const isBeforeOwnDeparture =
+    savedFlight?.tripFlight && ['scheduled', 'delayed', 'boarding'].includes(leg.status);
+  const side = isBeforeOwnDeparture ? 'origin' : getPrimarySide(leg);
   const canChange = leg.status !== 'landed' && !isLegOver(leg, nowMs);
   return (
     <ScrollScreen refreshControl={<RefreshControl onRefresh={legQuery.refresh} />}>
       <SourceNotice legQuery={legQuery} nowMs={nowMs} />
       <FlightSummaryCard
         leg={leg}
-        conclusion={getFlightConclusion(leg, { nowMs, isRecent, use24h })}
+        conclusion={getFlightConclusion(leg, { nowMs, isRecent, use24h, side })}
         nowMs={nowMs}
       />
       <LateInboundNotice leg={leg} />
@@ -123,7 +128,7 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
         />
         <AddToTripButton leg={leg} style={styles.action} />
       </View>
-      {legQuery.data && <FactCard facts={getFlightFacts(leg)} />}
+      {legQuery.data && <FactCard facts={getFlightFacts(leg, side)} />}
       {(canChange || savedFlight?.isFollowed) && followCard}
       {usesHomeAirport(flightKey) && isFlightNear(flightKey, nowMs) && <WeatherRow />}
       {isRecent && isQueryCurrent(legQuery, nowMs) && <UpdatedLabel fetchedAt={fetchedAt} nowMs={nowMs} />}

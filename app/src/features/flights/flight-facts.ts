@@ -1,11 +1,10 @@
 import type { FlightLeg } from '@airport/domain/flights';
 
 import type { Fact } from '../../components/fact-card';
-import { getPrimarySide } from '../../components/flights/flight-status-label';
+import type { LegSide } from '../../components/flights/endpoint-times';
 
-/** Returns the gate, terminal and belt at the leg's primary side, and the aircraft. */
-export function getFlightFacts(leg: FlightLeg): Fact[] {
-  const side = getPrimarySide(leg);
+/** Returns the gate, terminal and belt at `side`, and the aircraft. */
+export function getFlightFacts(leg: FlightLeg, side: LegSide): Fact[] {
   const { gate, terminal, baggageBelt } = leg[side];
   const isAssignmentPending =
     ['scheduled', 'delayed'].includes(leg.status) || (side === 'destination' && leg.status === 'departed');
