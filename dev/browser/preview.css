@@ -54,6 +54,7 @@ div:has(> input[role='switch']) > div:nth-child(1) {
 div:has(> input[role='switch']) > div:nth-child(2) {
   width: 27px !important;
   height: 27px !important;
+  margin-top: 2px;
   margin-left: 2px !important;
   background: #fff !important;
 }
