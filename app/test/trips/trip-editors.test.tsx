@@ -153,6 +153,17 @@ describe('hotel editor', () => {
     expect(screen.getByLabelText('Check in, Villa Kismet, 6 nights')).toBeOnTheScreen();
   });
 
+  it('saves the whole text when typing continues after a failed search', async () => {
+    const { device } = await renderTripDetail(buildTrip());
+    await press('Add hotel');
+    await typeText(SEARCH_LABEL, 'Villa');
+
+    fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'Villa Kismet');
+    await saveEditor();
+
+    expect(await readStoredTrips(device)).toMatchObject([{ hotels: [{ hotelName: 'Villa Kismet' }] }]);
+  });
+
   it('warns about a stay outside the trip, and saves it', async () => {
     const { device } = await renderTripDetail(buildTrip());
     await press('Add hotel');

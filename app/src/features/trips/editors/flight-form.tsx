@@ -150,7 +150,7 @@ export function FlightForm({
         control={form.control}
         name="checkInUrl"
         label="Check-in link (optional)"
-        placeholder="The airline’s page, unless you add one"
+        placeholder="Like aa.com/checkin"
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -36,7 +36,7 @@ function HotelPrice({ hotel: { price, currency = 'USD' } }: { hotel: Hotel }): R
 interface HotelSearchProps {
   request: Omit<HotelSearchRequest, 'q'>;
   onSelect: (hotel: Hotel) => void;
-  /** Receives the search text when the search fails or finds nothing. */
+  /** Receives the search text when the search fails or finds nothing, and each later edit of that text. */
   onFallback: (searchText: string) => void;
 }
 
@@ -53,10 +53,13 @@ export function HotelSearch({ request, onSelect, onFallback }: HotelSearchProps)
   const hotels = query.data;
   const needsFallback = isSearching && (hotels ? hotels.length === 0 : query.isOffline || query.hasFailed);
 
+  const [hasFallenBack, setHasFallenBack] = useState(false);
+  if (needsFallback && isDebounced && !hasFallenBack) setHasFallenBack(true);
+
   const reportFallback = useEffectEvent(onFallback);
   useEffect(() => {
-    if (needsFallback && isDebounced) reportFallback(debouncedText);
-  }, [needsFallback, isDebounced, debouncedText]);
+    if (hasFallenBack && isSearching) reportFallback(trimmedText);
+  }, [hasFallenBack, isSearching, trimmedText]);
 
   function selectHotel(hotel: Hotel): void {
     Keyboard.dismiss();
