@@ -4,12 +4,14 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import type { ReactElement } from 'react';
 
 import { useWeatherQuery } from '../../api/use-weather-query';
+import { RowGroup } from '../../components/card';
 import { ErrorState } from '../../components/error-state';
 import { Notice } from '../../components/notice';
 import { RefreshControl } from '../../components/refresh-control';
 import { ScrollScreen } from '../../components/screen';
 import { StateView } from '../../components/state-view';
 import { Text } from '../../components/text';
+import { useCurrentWeather } from '../../components/weather/use-current-weather';
 import { WeatherRow } from '../../components/weather/weather-row';
 import { selectActiveWarnings } from '../../components/weather/weather-warnings';
 import { useNowMs } from '../../hooks/use-now-ms';
@@ -20,6 +22,7 @@ const CURRENT_REPORT_MAX_AGE_MS = 15 * MINUTE_MS;
 export function WeatherWarningsScreen(): ReactElement {
   const { data, refresh } = useWeatherQuery();
   const nowMs = useNowMs();
+  const hasCurrentWeather = useCurrentWeather() !== null;
   const report = data?.warningReport;
   const warnings = selectActiveWarnings(report, nowMs);
   const reportAgeMs = report ? nowMs - Date.parse(report.fetchedAt) : Infinity;
@@ -35,7 +38,11 @@ export function WeatherWarningsScreen(): ReactElement {
           {warnings.map((warning) => (
             <WarningCard key={warning.id} warning={warning} nowMs={nowMs} />
           ))}
-          <WeatherRow />
+          {hasCurrentWeather && (
+            <RowGroup>
+              <WeatherRow />
+            </RowGroup>
+          )}
           <Text variant="caption" color="textSecondary" align="center">
             Source: National Weather Service
           </Text>
