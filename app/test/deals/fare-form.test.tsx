@@ -39,6 +39,15 @@ describe('form', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it('reappears with its values on Back from the results', async () => {
+    await renderDeals();
+    await searchMiami();
+
+    await act(async () => screen.UNSAFE_getByType(DealsScreen).props.navigation.goBack());
+
+    expect(screen.getByText('MIA · Miami')).toBeOnTheScreen();
+  });
+
   it('keeps its values while offline', async () => {
     const { setOnline } = await renderDeals();
     await press('Miami');

@@ -2,9 +2,6 @@ import { findAirport } from '../airports';
 import { type Flight, type FlightStatus, getLatestTimeMs } from '../flights';
 import { getMinutesBetween } from '../time';
 
-/** The airport's own advice for flights that clear customs before boarding. */
-export const ADVISED_ARRIVAL_HOURS = 3;
-
 /** Estimates of the least time needed to buy a ticket and reach the gate. They are not airline deadlines. */
 const MIN_LEAD_MINUTES = 60;
 const MIN_LEAD_WITH_CUSTOMS_MINUTES = 90;

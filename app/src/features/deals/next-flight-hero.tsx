@@ -1,6 +1,11 @@
-import { ADVISED_ARRIVAL_HOURS, requiresPreclearance } from '@airport/domain/fares';
-import { type Flight, formatFlightNumber, getLatestTimeMs } from '@airport/domain/flights';
-import { formatDuration, getMinutesBetween } from '@airport/domain/time';
+import { requiresPreclearance } from '@airport/domain/fares';
+import {
+  AIRPORT_ARRIVAL_LEAD_MS,
+  type Flight,
+  formatFlightNumber,
+  getLatestTimeMs,
+} from '@airport/domain/flights';
+import { formatDuration, getMinutesBetween, HOUR_MS } from '@airport/domain/time';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +18,8 @@ import { spacing } from '../../theme/metrics';
 import { getLocalDepartureTime } from './next-flight-sections';
 import { formatBookLabel, getDisruptionLabel } from './next-flight-text';
 import { useBookFlight } from './use-book-flight';
+
+const ADVISED_ARRIVAL_HOURS = AIRPORT_ARRIVAL_LEAD_MS / HOUR_MS;
 
 export function NextFlightHero({ flight, nowMs }: { flight: Flight; nowMs: number }): ReactElement {
   const bookFlight = useBookFlight(flight);

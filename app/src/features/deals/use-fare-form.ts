@@ -5,6 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { getNowMs } from '../../api/server-clock';
 import { useNowMs } from '../../hooks/use-now-ms';
 
 /** A field that is not filled in holds an empty string. */
@@ -12,7 +13,7 @@ type FareFormValues = Required<FareSearch>;
 
 export type FareForm = UseFormReturn<FareFormValues, unknown, FareSearch>;
 
-const fareSearchSchema = createFareSearchSchema(() => Date.now());
+const fareSearchSchema = createFareSearchSchema(getNowMs);
 
 const fareFormSchema = z
   .transform((values: FareFormValues): z.input<typeof fareSearchSchema> => ({
