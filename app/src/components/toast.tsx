@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -19,7 +20,7 @@ const BOTTOM_OFFSET = 68;
 interface ToastContent {
   message: string;
   isError?: boolean;
-  /** Points to stay clear of, above the tab bar. */
+  /** Points to stay clear of, above the tab bar or the keyboard. */
   bottomClearance?: number;
   action?: { label: string; onPress: () => void };
 }
@@ -41,8 +42,12 @@ export function hideToast(message: string): void {
   if (message === lastMessage) Toast.hide();
 }
 
-function ToastBar({ message, isError, action, bottomClearance }: ToastContent): ReactElement {
+function ToastBar({ message, isError, action, bottomClearance = 0 }: ToastContent): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize for it.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const marginBottom = Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + spacing.md) + bottomClearance;
 
   function runAction(): void {
     Toast.hide();
@@ -50,7 +55,7 @@ function ToastBar({ message, isError, action, bottomClearance }: ToastContent): 
   }
 
   return (
-    <View role="alert" style={[styles.bar, { marginBottom: bottomClearance }]}>
+    <View role="alert" style={[styles.bar, { marginBottom }]}>
       <Icon icon={isError ? CircleAlert : CircleCheck} color="onInverseSurface" size={18} />
       <Text weight="medium" color="onInverseSurface" numberOfLines={3} style={styles.message}>
         {message}
@@ -68,14 +73,8 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Mounted at the root and in each modal, because a native modal covers the root's host. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="message"
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <Toast config={TOAST_CONFIG} type="message" position="bottom" avoidKeyboard={false} bottomOffset={0} />
   );
 }
 
