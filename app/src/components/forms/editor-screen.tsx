@@ -1,12 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { playHaptic } from '../../platform/haptics';
-import { usePlatformServices } from '../../platform/platform-context';
 import { spacing } from '../../theme/metrics';
 import { screenStyles } from '../screen';
 import { TextButton } from '../text-button';
@@ -30,21 +30,10 @@ export function EditorScreen<Values extends FieldValues, Output>(
   const { title, form, onSave, onSaved, children } = props;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { dialogs } = usePlatformServices();
   // A ref, because a second tap on Save arrives before the next render.
   const isSavedRef = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    const canLeave =
-      isSavedRef.current ||
-      (await dialogs.requestConfirmation({
-        title: 'Discard changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
-  });
+  useDiscardConfirmation(form.formState.isDirty, { isSavedRef });
 
   function saveValues(values: Output): void {
     if (isSavedRef.current || !onSave(values)) return;

@@ -10,18 +10,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getNowMs } from '../../api/server-clock';
 import { ActionSheet } from '../../components/action-sheet';
 import { IconButton } from '../../components/icon-button';
 import { useSettings } from '../../database/use-settings';
+import { useRepeatedTapGuard } from '../../hooks/use-repeated-tap-guard';
 import { usePlatformServices } from '../../platform/platform-context';
 import type { SharedFile } from '../../platform/platform-services';
 import { useCopyText } from './use-copy-text';
-
-/** The share promise may never settle, so a repeated tap is recognized by time instead. */
-const REPEATED_TAP_INTERVAL_MS = 1000;
 
 export function TripHeaderActions({ trip }: { trip: TripWithItems }): ReactElement {
   const navigation = useNavigation();
@@ -29,12 +28,12 @@ export function TripHeaderActions({ trip }: { trip: TripWithItems }): ReactEleme
   const { use24h } = useSettings();
   const copyText = useCopyText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const lastSharedAtMsRef = useRef(0);
+  const runUnlessRepeated = useRepeatedTapGuard();
 
   function shareFile(file: SharedFile): void {
-    if (Math.abs(Date.now() - lastSharedAtMsRef.current) < REPEATED_TAP_INTERVAL_MS) return;
-    lastSharedAtMsRef.current = Date.now();
-    sharing.shareFile(file).catch(() => dialogs.showAlert('Couldn’t share this trip', 'Please try again.'));
+    runUnlessRepeated(() => {
+      sharing.shareFile(file).catch(() => dialogs.showAlert('Couldn’t share this trip', 'Please try again.'));
+    });
   }
 
   function shareItinerary(): void {
@@ -49,7 +48,7 @@ export function TripHeaderActions({ trip }: { trip: TripWithItems }): ReactEleme
     shareFile({
       fileName: createTripFileName(trip.name, 'ics'),
       mimeType: 'text/calendar',
-      contents: createItineraryCalendar(trip, Date.now()),
+      contents: createItineraryCalendar(trip, getNowMs()),
     });
   }
 
