@@ -5,11 +5,15 @@ const OFFSETS_BY_TIME_ZONE: Record<string, number> = {
   'America/St_Thomas': 240,
   'America/Los_Angeles': 420,
   'Pacific/Kiritimati': -840,
+  'America/New_York': 240,
+  'Asia/Tokyo': -540,
+  'Europe/London': -60,
 };
 
-export const DEVICE_TIME_ZONES = Object.keys(OFFSETS_BY_TIME_ZONE);
+/** The home zone, and one far to each side of it. */
+export const DEVICE_TIME_ZONES = ['America/St_Thomas', 'America/Los_Angeles', 'Pacific/Kiritimati'];
 
-/** Puts the process in one of `DEVICE_TIME_ZONES` for the enclosing `describe` block. */
+/** Puts the process in a zone of `OFFSETS_BY_TIME_ZONE` for the enclosing `describe` block. */
 export function setProcessTimeZone(timeZone: string) {
   // Jest gives a test a copy of `process.env`. Only an assignment to the original changes the zone of `Date`.
   const environment = runInThisContext('process.env') as Record<string, string | undefined>;

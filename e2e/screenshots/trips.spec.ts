@@ -1,4 +1,5 @@
 import type { Board, FlightLookup } from '@airport/domain/flights';
+import { DAY_MS } from '@airport/domain/time';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../harness/fixtures';
@@ -119,6 +120,33 @@ test('retimed flight', async ({ page, captureScreen }) => {
   await getButton(page, 'Done').click();
   await expect(getButton(page, 'Update trip')).toBeVisible();
   await captureScreen('trip-retimed');
+});
+
+test('flight listed on another date', async ({ page, stubApi, captureScreen }) => {
+  await openNewTrip(page, 'Long weekend', '2027-01-15', '2027-01-18');
+  stubApi<FlightLookup>('/flights/lookup', (lookup) => ({
+    ...lookup,
+    legs: lookup.legs.filter((leg) => leg.departureDate !== '2027-01-15'),
+  }));
+  await page.getByText('Add flight').click();
+  await lookUpFlight(page, 'AA943', '2027-01-16');
+  await expect(page.getByText('Miami to St. Thomas')).toBeVisible();
+  await pickValue(page, 'Departure date', '2027-01-15');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Done').click();
+  await expect(page.getByText(/^Not listed on Jan 15/)).toBeVisible();
+  await captureScreen('trip-moved');
+});
+
+test('past trip', async ({ page, advanceClock, captureScreen }) => {
+  await getButton(page, 'Start with a flight').click();
+  await lookUpFlight(page, 'AA943', '2027-01-10');
+  await page.getByLabel('Confirmation number (optional)').fill('QXK7LM');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'View trip').click();
+  await advanceClock(2 * DAY_MS);
+  await expect(getButton(page, 'Track')).toBeHidden();
+  await captureScreen('trip-past');
 });
 
 test('flight lookup', async ({ page, stubApi, captureScreen }) => {

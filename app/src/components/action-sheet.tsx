@@ -57,7 +57,7 @@ export function ActionSheet({ isVisible, title, actions, onClose }: ActionSheetP
       onRequestClose={onClose}
       onDismiss={runSelectedAction}
     >
-      <View style={styles.scrim}>
+      <View onAccessibilityEscape={onClose} style={styles.scrim}>
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
           <Text variant="title" role="heading" numberOfLines={2} style={styles.inset}>

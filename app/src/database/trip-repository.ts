@@ -92,6 +92,13 @@ export function saveTripItem(database: Database, { kind, record }: TripItem): vo
   database.insert(table).values(record).onConflictDoUpdate({ target: table.id, set: record }).run();
 }
 
+/** Saves the flight's new schedule, and widens its trip to cover the departure date. */
+export function rescheduleFlight(database: Database, record: FlightSegment): void {
+  saveTripItem(database, { kind: 'flight', record });
+  const trip = findTrip(database, record.tripId);
+  if (trip) extendTrip(database, trip, [record.depart.slice(0, 10)]);
+}
+
 export function deleteTripItem(database: Database, { kind, record }: TripItem): void {
   const table = ITEM_TABLES[kind];
   database.delete(table).where(eq(table.id, record.id)).run();

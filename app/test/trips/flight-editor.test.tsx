@@ -78,6 +78,14 @@ it('clears the looked-up times when the number changes to an unknown flight', as
   expect(screen.getByLabelText('Departure time')).toHaveAccessibilityValue({ text: 'Choose time' });
 });
 
+it('clears the airline when the number changes to an unknown carrier’s', async () => {
+  await startWithAa943();
+
+  await typeText('Flight number', 'QQQ12');
+
+  expect(screen.getByLabelText('Airline')).toHaveDisplayValue('');
+});
+
 it('extends a trip that began as a flight to cover the return', async () => {
   const { device } = await startWithAa943([buildLeg(), buildReturnLeg('AA1391', '2027-01-17')]);
   await saveEditor();

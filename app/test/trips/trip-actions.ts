@@ -21,11 +21,11 @@ export function createFailingApiClient() {
   return apiClient;
 }
 
-/** Answers each lookup with those of `legs` that have its flight number. */
+/** Answers each lookup with those of `legs` that have its flight number and date. */
 export function createLookupApiClient(legs: FlightLeg[]) {
   const apiClient = createFakeApiClient();
-  apiClient.flights.lookUpFlight.mockImplementation(async ({ flightNumber }) => ({
-    legs: legs.filter((leg) => leg.number === flightNumber),
+  apiClient.flights.lookUpFlight.mockImplementation(async ({ flightNumber, departureDate }) => ({
+    legs: legs.filter((leg) => leg.number === flightNumber && leg.departureDate === departureDate),
     fetchedAt: new Date().toISOString(),
   }));
   return apiClient;

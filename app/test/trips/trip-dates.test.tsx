@@ -52,3 +52,23 @@ describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
     expect(screen.getByText(timeZone === 'Pacific/Kiritimati' ? 'Past' : 'Happening now')).toBeOnTheScreen();
   });
 });
+
+describe('with the device in Europe/London', () => {
+  setProcessTimeZone('Europe/London');
+
+  it('shows a pickup at STT in St. Thomas time', async () => {
+    const device = await createFakeDevice({ locale: { timeZone: 'Europe/London' } });
+
+    await renderTripDetail(buildTrip({ cars: [buildRental()] }), { device });
+
+    expect(screen.getByLabelText('Pick up car, Island Rentals, Jun 1, 9:00 PM AST')).toBeOnTheScreen();
+  });
+});
+
+describe('with the device in Asia/Tokyo', () => {
+  setProcessTimeZone('Asia/Tokyo');
+
+  it('reads June 1 from a picker that returns June 1, 07:00', () => {
+    expect(formatPickerValue('date', new Date('2027-05-31T22:00:00Z'))).toBe('2027-06-01');
+  });
+});

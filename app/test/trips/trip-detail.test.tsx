@@ -89,6 +89,12 @@ describe('a saved flight', () => {
     );
   });
 
+  it('offers no check-in once it is past', async () => {
+    await renderTripDetail(WINTER_TRIP, { now: '2027-02-01T13:00:00Z' });
+
+    expect(screen.queryByText('Check in')).not.toBeOnTheScreen();
+  });
+
   it('opens the tracker', async () => {
     await renderTripDetail(WINTER_TRIP, {
       apiClient: createLookupApiClient([buildLeg({ status: 'departed' })]),
@@ -105,6 +111,37 @@ describe('a saved flight', () => {
     await press('QXK7LM');
 
     expect(services.sharing.copyText).toHaveBeenCalledWith('QXK7LM');
+  });
+});
+
+describe('a saved flight that the feed lists only on the previous day', () => {
+  const previousDayLeg = buildLeg({
+    departureDate: '2027-01-09',
+    origin: { scheduled: '2027-01-09T23:00:00Z' },
+    destination: { scheduled: '2027-01-10T01:40:00Z' },
+  });
+
+  async function renderMovedFlight() {
+    const apiClient = createLookupApiClient([previousDayLeg]);
+    const app = await renderTripDetail(WINTER_TRIP, { apiClient, now: WEEK_BEFORE });
+    await advanceTime(50);
+    return app;
+  }
+
+  it('says when it is listed', async () => {
+    await renderMovedFlight();
+
+    expect(screen.getByText(/^Not listed on Jan 10, but on Jan 9, 6:00 PM EST/)).toBeOnTheScreen();
+  });
+
+  it('moves to that day on "Update trip", and the trip covers it', async () => {
+    const { device } = await renderMovedFlight();
+
+    await press('Update trip');
+
+    expect(await readStoredTrips(device)).toMatchObject([
+      { startDate: '2027-01-09', flights: [{ depart: '2027-01-09T18:00', confirmation: 'QXK7LM' }] },
+    ]);
   });
 });
 

@@ -19,7 +19,7 @@ function getErrors(schema: z.ZodType, values: object) {
 
 const FLIGHT_VALUES = convertSegmentToForm(buildSegment());
 
-describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
+describe.each([...DEVICE_TIME_ZONES, 'America/New_York'])('with the device in %s', (timeZone) => {
   setProcessTimeZone(timeZone);
 
   it.each([

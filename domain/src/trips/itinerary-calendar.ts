@@ -2,7 +2,7 @@ import { generateIcsCalendar, type IcsDateObject } from 'ts-ics';
 
 import { addDays, convertToEpochMs, MINUTE_MS } from '../time';
 import { getArrivalMs, getDepartureMs } from './flight-segment';
-import { collapseWhitespace, formatSegmentTitle, STEP_TITLES } from './itinerary-text';
+import { collapseWhitespace, createEventLines, formatSegmentTitle, STEP_TITLES } from './itinerary-text';
 import { createTimeline, type TimelineEvent } from './timeline';
 import type { TripWithItems } from './trip-schemas';
 
@@ -14,7 +14,7 @@ interface CalendarEntry {
   uid: string;
   summary: string;
   location: string | null;
-  confirmation: string | null;
+  description?: string;
   start: IcsDateObject;
   end: IcsDateObject;
 }
@@ -23,9 +23,13 @@ function createAllDayDate(localDate: string): IcsDateObject {
   return { date: new Date(Date.parse(localDate)), type: 'DATE' };
 }
 
-function createEntries(event: TimelineEvent): CalendarEntry[] {
-  // A stable uid makes a second import update the events instead of duplicating them.
-  const sharedFields = { uid: `${event.key}@sttairport`, confirmation: event.record.confirmation };
+function createEntries(event: TimelineEvent, use24h: boolean): CalendarEntry[] {
+  const sharedFields = {
+    // A stable uid makes a second import update the events instead of duplicating them.
+    uid: `${event.key}@sttairport`,
+    // A calendar shows an event in its viewer's zone, so the description carries the local times.
+    description: createEventLines(event, use24h).join('\n'),
+  };
   switch (event.kind) {
     case 'flight': {
       const { record } = event;
@@ -64,13 +68,12 @@ function createEntries(event: TimelineEvent): CalendarEntry[] {
 }
 
 /** Returns an iCalendar file with times in UTC. A trip without items is one all-day event. */
-export function createItineraryCalendar(trip: TripWithItems, nowMs: number): string {
-  const itemEntries = createTimeline(trip).flatMap(createEntries);
+export function createItineraryCalendar(trip: TripWithItems, nowMs: number, use24h: boolean): string {
+  const itemEntries = createTimeline(trip).flatMap((event) => createEntries(event, use24h));
   const tripEntry: CalendarEntry = {
     uid: `${trip.id}@sttairport`,
     summary: trip.name,
     location: null,
-    confirmation: null,
     start: createAllDayDate(trip.startDate),
     end: createAllDayDate(addDays(trip.endDate, 1)),
   };
@@ -85,7 +88,7 @@ export function createItineraryCalendar(trip: TripWithItems, nowMs: number): str
       end: entry.end,
       summary: collapseWhitespace(entry.summary),
       location: entry.location ? collapseWhitespace(entry.location) : undefined,
-      description: entry.confirmation ? collapseWhitespace(`Confirmation: ${entry.confirmation}`) : undefined,
+      description: entry.description,
     })),
   });
   return calendar.replace(FOLDED_SURROGATE_PAIR_PATTERN, '\r\n $1$2');

@@ -60,15 +60,21 @@ function describeEvent(event: TimelineEvent, use24h: boolean): (string | null)[]
   }
 }
 
+/** Returns the event's title, followed by its details, with no line break inside a line. */
+export function createEventLines(event: TimelineEvent, use24h: boolean): string[] {
+  const { confirmation } = event.record;
+  const lines = [...describeEvent(event, use24h), confirmation && `Confirmation: ${confirmation}`];
+  return lines.flatMap((line) => (line ? collapseWhitespace(line) : []));
+}
+
 export function createItineraryText(trip: TripWithItems, use24h: boolean): string {
   const eventParagraphs = createTimeline(trip).map((event, index, events) => {
-    const { confirmation } = event.record;
-    const lines = [...describeEvent(event, use24h), confirmation && `Confirmation: ${confirmation}`];
+    const lines = createEventLines(event, use24h);
     const dayHeading = formatDate(event.date, 'long').toUpperCase();
     return event.date === events[index - 1]?.date ? lines : [dayHeading, ...lines];
   });
-  return [[trip.name, formatDateRange(trip)], ...eventParagraphs]
-    .map((lines) => lines.flatMap((line) => (line ? collapseWhitespace(line) : [])).join('\n'))
+  return [[collapseWhitespace(trip.name), formatDateRange(trip)], ...eventParagraphs]
+    .map((lines) => lines.join('\n'))
     .join('\n\n');
 }
 

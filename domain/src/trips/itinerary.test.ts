@@ -5,7 +5,7 @@ import { createItineraryText, createTripFileName } from './itinerary-text';
 import type { TripWithItems } from './trip-schemas';
 
 function getCalendarLines(overrides: Partial<TripWithItems>) {
-  const calendar = createItineraryCalendar(buildTrip(overrides), Date.parse('2027-01-10T17:12:00Z'));
+  const calendar = createItineraryCalendar(buildTrip(overrides), Date.parse('2027-01-10T17:12:00Z'), false);
   // The round trip through UTF-8 is what writing the file does.
   return Buffer.from(calendar)
     .toString()
@@ -13,7 +13,7 @@ function getCalendarLines(overrides: Partial<TripWithItems>) {
     .split(/\r\n|\r|\n/);
 }
 
-describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
+describe.each([...DEVICE_TIME_ZONES, 'Europe/London'])('with the device in %s', (timeZone) => {
   setProcessTimeZone(timeZone);
 
   it('writes each time in its own zone', () => {
@@ -60,6 +60,12 @@ it('keeps separators and line breaks in a name as text in the calendar', () => {
   const hotels = [buildStay({ hotelName: 'A;B,C\\\r\nEND:VEVENT\rX' })];
 
   expect(getCalendarLines({ hotels })).toContain('SUMMARY:A\\;B\\,C\\\\ END:VEVENT X');
+});
+
+it('states the local times in a calendar event’s description', () => {
+  expect(getCalendarLines({ cars: [buildRental({ confirmation: 'R7' })] })).toContain(
+    'DESCRIPTION:Pick up car: Island Rentals\\nJun 1\\, 9:00 PM AST\\nAirport\\nConfirmation: R7',
+  );
 });
 
 it('keeps emoji whole when a calendar line is folded', () => {

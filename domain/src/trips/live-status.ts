@@ -27,3 +27,21 @@ export function getRetimedSegment(segment: FlightSegment, leg: FlightLeg): Fligh
   const { depart, departTimeZone, arrive, arriveTimeZone } = scheduled;
   return { ...segment, depart, departTimeZone, arrive, arriveTimeZone };
 }
+
+/**
+ * For a segment that the feed does not list on its date: returns it with the schedule of the one of `legs` that flies
+ * its route nearest to the saved time.
+ */
+export function getMovedSegment(segment: FlightSegment, legs: FlightLeg[]): FlightSegment | undefined {
+  const getShiftMs = (candidate: FlightSegment) =>
+    Math.abs(getDepartureMs(candidate) - getDepartureMs(segment));
+  return legs
+    .filter(
+      ({ origin, destination, status }) =>
+        origin.airportCode === segment.from &&
+        destination.airportCode === segment.to &&
+        status !== 'cancelled',
+    )
+    .flatMap((leg) => getRetimedSegment(segment, leg) ?? [])
+    .sort((first, second) => getShiftMs(first) - getShiftMs(second))[0];
+}

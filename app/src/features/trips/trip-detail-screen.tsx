@@ -10,7 +10,7 @@ import {
 } from '@airport/domain/trips';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useLayoutEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ActionSheet } from '../../components/action-sheet';
@@ -51,10 +51,6 @@ function TripDetail({ trip }: { trip: TripWithItems }): ReactElement {
     getTripPhase(trip, todayDate) === 'current' ? findEarlierEventKeys(events, todayDate, nowMs) : [],
   );
   const visibleEvents = events.filter((event) => !collapsedKeys.includes(event.key));
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ headerRight: () => <TripHeaderActions trip={trip} /> });
-  }, [navigation, trip]);
 
   function addItem(editorRoute: ItemEditorRoute): void {
     navigation.navigate(editorRoute, { tripId: trip.id });
@@ -97,6 +93,7 @@ function TripDetail({ trip }: { trip: TripWithItems }): ReactElement {
 
   return (
     <>
+      <TripHeaderActions trip={trip} />
       <FlatList
         testID="trip-timeline"
         data={visibleEvents}

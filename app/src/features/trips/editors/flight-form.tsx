@@ -67,8 +67,9 @@ export function FlightForm({
   function changeNumber(numberText: string): void {
     setIsLookupActive(true);
     if (isFilledByLookup && parseFlightNumber(numberText) !== flightNumber) clearLookupValues();
+    // `values.number` is still the previous text. A name that the user typed stays while the airline does.
     const airline = findAirlineName(numberText);
-    if (airline) setValues({ airline });
+    if (airline !== findAirlineName(values.number)) setValues({ airline: airline ?? '' });
   }
 
   function changeDepartureDate(departDate: string): void {

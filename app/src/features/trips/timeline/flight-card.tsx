@@ -31,6 +31,7 @@ import { useOpenUrl } from '../../../platform/use-open-url';
 import { spacing } from '../../../theme/metrics';
 import { ConfirmationCode } from './confirmation-code';
 import { FlightRoute } from './flight-route';
+import { MovedNotice } from './moved-notice';
 import { RetimedNotice } from './retimed-notice';
 import { useSegmentStatus } from './use-segment-status';
 
@@ -49,7 +50,7 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
   const navigation = useNavigation();
   const { use24h } = useSettings();
   const openUrl = useOpenUrl();
-  const { nowMs, live, retimedSegment } = useSegmentStatus(segment);
+  const { nowMs, live, retimedSegment, isUnlisted } = useSegmentStatus(segment);
   const leg = live?.leg;
   const flightId = getSegmentFlightId(segment);
   const title = formatSegmentTitle(segment);
@@ -57,8 +58,10 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
     (leg && getEndpointTimes(leg, 'origin')) ?? createSavedTimes(segment.depart, segment.departTimeZone);
   const arrival =
     (leg && getEndpointTimes(leg, 'destination')) ?? createSavedTimes(segment.arrive, segment.arriveTimeZone);
-  const savedProgress = getSegmentPhase(segment, nowMs) === 'past' ? 1 : 0;
+  const isPast = getSegmentPhase(segment, nowMs) === 'past';
+  const savedProgress = isPast ? 1 : 0;
   const progress = leg ? getLegProgress(leg, nowMs) : savedProgress;
+  const isInactive = leg?.status === 'cancelled' || leg?.status === 'diverted';
   const facts = [
     leg?.origin.gate && `Gate ${leg.origin.gate}`,
     formatDuration(getMinutesBetween(getDepartureMs(segment), getArrivalMs(segment))),
@@ -72,11 +75,11 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
   ];
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isPast && styles.pastCard]}>
       <Touchable
         aria-label={summaryParts.filter(Boolean).join(', ')}
         {...createAccessibilityActions({ Delete: onDelete })}
-        onPress={() => navigation.navigate('FlightDetail', { flightId })}
+        onPress={isPast ? onEdit : () => navigation.navigate('FlightDetail', { flightId })}
         style={styles.summary}
       >
         <View style={styles.row}>
@@ -92,7 +95,7 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
           arrival={arrival}
           departureDate={segment.depart.slice(0, 10)}
           progress={progress}
-          isInactive={leg?.status === 'cancelled' || leg?.status === 'diverted'}
+          isInactive={isInactive}
         />
       </Touchable>
       <View style={[styles.row, styles.facts]}>
@@ -102,29 +105,33 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
         {segment.confirmation && <ConfirmationCode code={segment.confirmation} />}
       </View>
       {retimedSegment && <RetimedNotice retimedSegment={retimedSegment} />}
-      <View style={styles.actions}>
-        <Button
-          label="Check in"
-          variant={progress === 0 ? 'primary' : 'secondary'}
-          size="small"
-          style={styles.action}
-          onPress={() => openUrl(getCheckInUrl(segment))}
-        />
-        <Button
-          label="Track"
-          size="small"
-          variant={leg?.status === 'departed' ? 'primary' : 'secondary'}
-          style={styles.action}
-          onPress={() => navigation.navigate('Tracker', { flightId })}
-        />
-        <IconButton icon={Pencil} variant="soft" accessibilityLabel={`Edit ${title}`} onPress={onEdit} />
-      </View>
+      {isUnlisted && <MovedNotice segment={segment} />}
+      {!isPast && (
+        <View style={styles.actions}>
+          <Button
+            label="Check in"
+            variant={progress === 0 && !isInactive ? 'primary' : 'secondary'}
+            size="small"
+            style={styles.action}
+            onPress={() => openUrl(getCheckInUrl(segment))}
+          />
+          <Button
+            label="Track"
+            size="small"
+            variant={leg?.status === 'departed' ? 'primary' : 'secondary'}
+            style={styles.action}
+            onPress={() => navigation.navigate('Tracker', { flightId })}
+          />
+          <IconButton icon={Pencil} variant="soft" accessibilityLabel={`Edit ${title}`} onPress={onEdit} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingBottom: 14 },
+  pastCard: { paddingBottom: 2 },
   summary: { gap: spacing.sm, paddingTop: 14 },
   row: {
     flexDirection: 'row',

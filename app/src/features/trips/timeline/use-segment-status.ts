@@ -2,6 +2,7 @@ import { type FlightLeg, isDataRecent } from '@airport/domain/flights';
 import { formatAge } from '@airport/domain/time';
 import {
   type FlightSegment,
+  getDepartureMs,
   getRetimedSegment,
   getSegmentFlightKey,
   getSegmentPhase,
@@ -19,6 +20,8 @@ interface SegmentStatus {
   live?: { leg: FlightLeg; label: StatusLabel; ageText?: string };
   /** The segment with the airline's new schedule, when that differs from the saved one. */
   retimedSegment?: FlightSegment;
+  /** The flight has yet to leave, and the feed answered without it. */
+  isUnlisted?: boolean;
 }
 
 /** Polls near the flight's date, checks the schedule once before that, and requests nothing afterwards. */
@@ -30,6 +33,7 @@ export function useSegmentStatus(segment: FlightSegment): SegmentStatus {
     isPolling: phase === 'live',
     isSilent: true,
   });
+  if (legQuery.isMissingFromFeed && nowMs < getDepartureMs(segment)) return { nowMs, isUnlisted: true };
   if (phase === 'past' || !legQuery.data) return { nowMs };
 
   const { leg, fetchedAt } = legQuery.data;
