@@ -34,6 +34,31 @@ test('board', async ({ page, openApp, captureScreen }) => {
   await captureScreen('lookup-empty');
 });
 
+test('board with long names and departures that have left', async ({
+  page,
+  openApp,
+  stubApi,
+  captureScreen,
+}) => {
+  stubApi<Board>('/flights', (board) => {
+    const departures = board.flights.filter(({ direction }) => direction === 'dep');
+    const statuses = ['landed', 'diverted', 'departed'] as const;
+    const flights = departures
+      .filter(({ status }) => status === 'departed')
+      .slice(-statuses.length)
+      .map((flight, index) => ({
+        ...flight,
+        status: statuses[index],
+        otherCity: 'Santiago de los Caballeros',
+      }));
+    return { ...board, flights: [...flights, ...departures.filter(({ status }) => status === 'delayed')] };
+  });
+  await openApp('/flights');
+  await page.getByRole('tab', { name: 'Departures' }).click();
+  await expect(page.getByText('Diverted en route')).toBeVisible();
+  await captureScreen('board-long-names', { includeNarrow: true });
+});
+
 test('board loading', async ({ openApp, stubApi, captureScreen }) => {
   stubApi('/flights', 'pending');
   await openApp('/flights');

@@ -3,13 +3,14 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from './open-database';
 import { confirmedSubscriptions } from './schema';
 
+/** A subscription that the server may hold: it was sent, and has been neither refused nor deleted. */
 export type StoredSubscription = typeof confirmedSubscriptions.$inferSelect;
 
-export function listConfirmedSubscriptions(database: Database): StoredSubscription[] {
+export function listSentSubscriptions(database: Database): StoredSubscription[] {
   return database.select().from(confirmedSubscriptions).all();
 }
 
-export function saveConfirmedSubscription(database: Database, subscription: StoredSubscription): void {
+export function saveSentSubscription(database: Database, subscription: StoredSubscription): void {
   database
     .insert(confirmedSubscriptions)
     .values(subscription)
@@ -20,7 +21,7 @@ export function saveConfirmedSubscription(database: Database, subscription: Stor
     .run();
 }
 
-export function deleteConfirmedSubscription(
+export function deleteSentSubscription(
   database: Database,
   { flightId, pushToken }: StoredSubscription,
 ): void {

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
+import { getNowMs } from '../api/server-clock';
 import { useDatabaseWrite } from '../database/database-hooks';
 import { deleteExpiredFollowedFlights } from '../database/follow-repository';
 import { createRequiredContext } from '../hooks/create-required-context';
@@ -25,7 +26,7 @@ export function NotificationProvider({ children }: PropsWithChildren): ReactElem
   const reminders = useReminderSynchronization();
 
   useEffect(() => {
-    writeDatabase((database) => deleteExpiredFollowedFlights(database, Date.now()));
+    writeDatabase((database) => deleteExpiredFollowedFlights(database, getNowMs()));
   }, [writeDatabase]);
 
   return <NotificationContext value={{ subscriptions, reminders }}>{children}</NotificationContext>;

@@ -3,7 +3,7 @@ import { getSubscriptionChanges } from './subscription-changes';
 const SUBSCRIPTION = { flightId: 'AA943-MIA-STT-2027-01-10', pushToken: 'token-1', use24h: false };
 const SYNCHRONIZED_STATE = {
   followedFlightIds: [SUBSCRIPTION.flightId],
-  confirmedSubscriptions: [SUBSCRIPTION],
+  sentSubscriptions: [SUBSCRIPTION],
   pushToken: 'token-1',
   use24h: false,
   shouldResend: false,
@@ -13,15 +13,15 @@ function getChanges(overrides: Partial<Parameters<typeof getSubscriptionChanges>
   return getSubscriptionChanges({ ...SYNCHRONIZED_STATE, ...overrides });
 }
 
-it('changes nothing when every followed flight is confirmed', () => {
+it('changes nothing when every followed flight has been sent', () => {
   expect(getChanges({})).toEqual({ deletions: [], upserts: [] });
 });
 
-it('sends an unconfirmed flight', () => {
-  expect(getChanges({ confirmedSubscriptions: [] })).toEqual({ deletions: [], upserts: [SUBSCRIPTION] });
+it('sends a newly followed flight', () => {
+  expect(getChanges({ sentSubscriptions: [] })).toEqual({ deletions: [], upserts: [SUBSCRIPTION] });
 });
 
-it('sends a confirmed flight again when shouldResend is true', () => {
+it('sends a flight again when shouldResend is true', () => {
   expect(getChanges({ shouldResend: true })).toEqual({ deletions: [], upserts: [SUBSCRIPTION] });
 });
 

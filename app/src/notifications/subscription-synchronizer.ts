@@ -2,13 +2,14 @@ import { isFlightExpired, parseFlightId } from '@airport/domain/flights';
 import { type Subscription, SUBSCRIPTION_LIMIT_CODE } from '@airport/domain/subscriptions';
 
 import { isApiError } from '../api/api-error';
+import { getNowMs } from '../api/server-clock';
 import type { SubscriptionsApi } from '../api/subscriptions-api';
 import type { Database } from '../database/open-database';
 import type { SavedFlight } from '../database/saved-flight-repository';
 import {
-  deleteConfirmedSubscription,
-  listConfirmedSubscriptions,
-  saveConfirmedSubscription,
+  deleteSentSubscription,
+  listSentSubscriptions,
+  saveSentSubscription,
   type StoredSubscription,
 } from '../database/subscription-repository';
 import type { NotificationService } from '../platform/platform-services';
@@ -73,32 +74,33 @@ export function createSubscriptionSynchronizer(
       // The row remains, so the next synchronization repeats the request.
       if (classifyFailure(error) === 'failed') return;
     }
-    writeDatabase((transaction) => deleteConfirmedSubscription(transaction, subscription));
+    writeDatabase((transaction) => deleteSentSubscription(transaction, subscription));
   }
 
   async function sendUpsert(subscription: StoredSubscription): Promise<SubscriptionFailure | undefined> {
+    // Saved first: the server may accept a request whose response is lost, and must then receive the deletion.
+    writeDatabase((transaction) => saveSentSubscription(transaction, subscription));
     try {
       await subscriptionsApi.putSubscription(convertToRequestBody(subscription));
+      return undefined;
     } catch (error) {
       const failure = classifyFailure(error);
-      // A refusal proves that the server does not hold the subscription, even if it once confirmed it.
+      // A refusal proves that the server does not hold the subscription, even if it once accepted it.
       if (failure !== 'failed')
-        writeDatabase((transaction) => deleteConfirmedSubscription(transaction, subscription));
+        writeDatabase((transaction) => deleteSentSubscription(transaction, subscription));
       return failure;
     }
-    writeDatabase((transaction) => saveConfirmedSubscription(transaction, subscription));
-    return undefined;
   }
 
   return {
     async synchronize({ savedFlights, isPermitted, use24h }) {
       const followedFlightIds = savedFlights
-        .filter(({ isFollowed, key }) => isFollowed && !isFlightExpired(key, Date.now()))
+        .filter(({ isFollowed, key }) => isFollowed && !isFlightExpired(key, getNowMs()))
         .map(({ id }) => id);
       const pushToken = isPermitted && followedFlightIds.length > 0 ? await readPushToken() : undefined;
       const { deletions, upserts } = getSubscriptionChanges({
         followedFlightIds,
-        confirmedSubscriptions: listConfirmedSubscriptions(database),
+        sentSubscriptions: listSentSubscriptions(database),
         pushToken,
         use24h,
         shouldResend,
@@ -112,7 +114,7 @@ export function createSubscriptionSynchronizer(
 
       const failures: FailuresByFlightId = {};
       for (const subscription of upserts) failures[subscription.flightId] = await sendUpsert(subscription);
-      shouldResend &&= Object.values(failures).includes('failed');
+      shouldResend = Object.values(failures).includes('failed');
       return failures;
     },
 

@@ -1,6 +1,6 @@
 import { useIsOffline } from '../api/use-is-offline';
 import { useDatabaseQuery } from '../database/database-hooks';
-import { listConfirmedSubscriptions } from '../database/subscription-repository';
+import { listSentSubscriptions } from '../database/subscription-repository';
 import { useNotificationState } from './notification-provider';
 import type { SubscriptionFailure } from './subscription-synchronizer';
 import { useNotificationPermission } from './use-notification-permission';
@@ -11,14 +11,15 @@ export type SubscriptionStatus = 'active' | 'pending' | 'offline' | 'permissionM
 export function useSubscriptionStatus(flightIds: string[]): SubscriptionStatus {
   const { status: permission } = useNotificationPermission();
   const { failures } = useNotificationState().subscriptions;
-  const confirmedSubscriptions = useDatabaseQuery(['confirmedSubscriptions'], listConfirmedSubscriptions);
+  const sentSubscriptions = useDatabaseQuery(['sentSubscriptions'], listSentSubscriptions);
   const isOffline = useIsOffline();
 
   if (permission === undefined) return 'pending';
   if (permission !== 'granted') return 'permissionMissing';
   const failure = flightIds.map((flightId) => failures?.[flightId]).find(Boolean);
   if (failure) return failure === 'failed' && isOffline ? 'offline' : failure;
-  const confirmedFlightIds = confirmedSubscriptions.map(({ flightId }) => flightId);
-  if (flightIds.every((flightId) => confirmedFlightIds.includes(flightId))) return 'active';
+  if (failures === undefined && !isOffline) return 'pending';
+  const sentFlightIds = sentSubscriptions.map(({ flightId }) => flightId);
+  if (flightIds.every((flightId) => sentFlightIds.includes(flightId))) return 'active';
   return isOffline ? 'offline' : 'pending';
 }

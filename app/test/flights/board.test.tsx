@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { buildFlight, buildLeg } from '../../../domain/test/builders';
 import { buildBoard, createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
@@ -59,6 +60,36 @@ describe('rows', () => {
     await renderBoard([]);
 
     expect(screen.getByText('No arrivals right now')).toBeOnTheScreen();
+  });
+});
+
+describe('scroll position', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function renderScrollingBoard() {
+    await renderBoard([buildFlight()]);
+    return jest.spyOn(FlatList.prototype, 'scrollToOffset').mockImplementation();
+  }
+
+  function setPastFlightsHeight(height: number) {
+    fireEvent(screen.getByTestId('past-flights'), 'layout', { nativeEvent: { layout: { height } } });
+  }
+
+  it('opens one row above the "now" marker', async () => {
+    const scrollToOffset = await renderScrollingBoard();
+
+    setPastFlightsHeight(360);
+
+    expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: 288, animated: false });
+  });
+
+  it('stays where the user has dragged it', async () => {
+    const scrollToOffset = await renderScrollingBoard();
+    fireEvent(screen.getByTestId('board-list'), 'scrollBeginDrag');
+
+    setPastFlightsHeight(360);
+
+    expect(scrollToOffset).not.toHaveBeenCalled();
   });
 });
 

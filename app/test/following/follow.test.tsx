@@ -77,6 +77,25 @@ it('unsubscribes after a subscription that was still in progress', async () => {
   expect(deleteSubscription.mock.calls).toEqual([[SUBSCRIPTION]]);
 });
 
+it('unsubscribes after a subscription whose response was lost', async () => {
+  const { putSubscription, deleteSubscription } = await renderDetail();
+  putSubscription.mockRejectedValue(new ApiError('timeout', 'PUT /subscriptions timed out'));
+  await toggleFollow();
+
+  await toggleFollow();
+
+  expect(deleteSubscription.mock.calls).toEqual([[SUBSCRIPTION]]);
+});
+
+it('shows progress until the server has answered', async () => {
+  const { putSubscription } = await renderDetail();
+  putSubscription.mockReturnValue(new Promise(() => {}));
+
+  await toggleFollow();
+
+  expect(screen.getByText('Turning on alerts…')).toBeOnTheScreen();
+});
+
 it('repeats a failed deletion on return to the foreground', async () => {
   const { deleteSubscription } = await renderDetail();
   await toggleFollow();

@@ -1,5 +1,5 @@
 import { buildFlight } from '../../test/builders';
-import { selectBoardFlights } from './board-window';
+import { isFlightPast, selectBoardFlights } from './board-window';
 import type { Flight } from './flight-schemas';
 
 const FETCHED_AT = '2027-01-10T15:00:00Z';
@@ -58,5 +58,13 @@ describe('selectBoardFlights', () => {
 
   it('keeps the flights of a board cached two days ago', () => {
     expect(selectArrivalNumbers([buildFlight()], '2027-01-12T15:00:00Z')).toEqual(['AA943']);
+  });
+});
+
+describe('isFlightPast', () => {
+  it('counts a diverted departure as past, since it has left', () => {
+    const flight = buildFlight({ direction: 'dep', status: 'diverted', scheduled: '2027-01-10T17:30:00Z' });
+
+    expect(isFlightPast(flight, Date.parse('2027-01-10T17:25:00Z'))).toBe(true);
   });
 });

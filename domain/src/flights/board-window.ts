@@ -25,7 +25,8 @@ export function selectBoardFlights(board: Board, direction: FlightDirection, now
 
 /** Whether a flight is over at the home airport. One that is reported as under way stays upcoming while overdue. */
 export function isFlightPast(flight: Flight, nowMs: number): boolean {
-  if (flight.status === 'landed' || (flight.direction === 'dep' && flight.status === 'departed')) return true;
+  const hasLeftHomeAirport = flight.direction === 'dep' && ['departed', 'diverted'].includes(flight.status);
+  if (flight.status === 'landed' || hasLeftHomeAirport) return true;
   const isUnderWay = ['boarding', 'delayed', 'departed'].includes(flight.status);
   return getLatestTimeMs(flight) + (isUnderWay ? OVERDUE_MARGIN_MS : 0) < nowMs;
 }

@@ -51,6 +51,15 @@ it.each([
     'In the air · on time',
   ],
   [
+    'an airborne flight whose estimate passed 42 minutes ago',
+    {
+      status: 'departed',
+      destination: { scheduled: '2027-01-10T16:30:00Z', estimated: '2027-01-10T16:30:00Z' },
+    },
+    'Was due to land at 12:30 PM',
+    'No landing reported yet',
+  ],
+  [
     'a landed flight',
     { status: 'landed', destination: { actualTime: '2027-01-10T17:05:00Z', baggageBelt: '2' } },
     'Landed 7 min ago',

@@ -9,6 +9,7 @@ import {
   getMinutesUntil,
   getPrimarySide,
   isArrivalTimeOutdated,
+  isOverdue,
   type StatusContext,
 } from './flight-status-label';
 
@@ -35,7 +36,7 @@ function formatCountdown(leg: FlightLeg, side: LegSide, context: ConclusionConte
   const minutesLeft = getMinutesUntil(leg, side, context.nowMs);
   const times = getEndpointTimes(leg, side);
   const verb = side === 'origin' ? 'Departs' : 'Lands';
-  if (minutesLeft === undefined || !times) return leg.status === 'departed' ? 'In the air' : 'Scheduled';
+  if (minutesLeft === undefined || !times) return leg.status === 'departed' ? 'Departed' : 'Scheduled';
   if (minutesLeft >= 2 * MINUTES_PER_DAY)
     return `${verb} in ${Math.round(minutesLeft / MINUTES_PER_DAY)} days`;
   if (minutesLeft > 0 && context.isRecent) return `${verb} in ${formatDuration(minutesLeft)}`;
@@ -77,6 +78,8 @@ function getAirborneConclusion(leg: FlightLeg, context: ConclusionContext): Flig
     return { headline, detail, tone: 'warning' };
   }
   if (!context.isRecent) return { headline, detail: `Departed ${origin.city}`, tone: 'neutral' };
+  if (isOverdue(leg, 'destination', context.nowMs))
+    return { headline, detail: 'No landing reported yet', tone: 'neutral' };
   const isOnTime = leg.hasLiveData && destination.estimated !== undefined;
   return {
     headline,

@@ -25,7 +25,7 @@ import {
   getEndpointTimes,
   type LegSide,
 } from './endpoint-times';
-import { getFlightStatusLabel, type StatusContext } from './flight-status-label';
+import { getHomeSide } from './flight-status-label';
 
 interface LegRowProps extends StatusLabel {
   leg: FlightLeg;
@@ -101,14 +101,6 @@ export function LegRow({ leg, side, title, label, tone, onPress }: LegRowProps):
       </View>
     </Touchable>
   );
-}
-
-function getHomeSide(flight: Flight): LegSide {
-  return flight.direction === 'arr' ? 'destination' : 'origin';
-}
-
-export function getBoardStatusLabel(flight: Flight, context: StatusContext): StatusLabel {
-  return getFlightStatusLabel(convertFlightToLeg(flight), getHomeSide(flight), context);
 }
 
 interface FlightRowProps extends StatusLabel {

@@ -1,6 +1,8 @@
 import { HOME_AIRPORT } from '@airport/domain/airports';
 import {
+  convertFlightToLeg,
   DELAY_THRESHOLD_MINUTES,
+  type Flight,
   type FlightLeg,
   getDelayMinutes,
   getDisplayStatus,
@@ -42,19 +44,29 @@ export function formatDelay(leg: FlightLeg, side: LegSide): string {
   return isDelayed(leg[side]) ? `Delayed ${formatDuration(getDelayMinutes(leg[side]))}` : 'Delayed';
 }
 
+/** The latest time of `side` is long past, and the feed has reported neither the movement nor a new time. */
+export function isOverdue(leg: FlightLeg, side: LegSide, nowMs: number): boolean {
+  return (getMinutesUntil(leg, side, nowMs) ?? 0) < -DELAY_THRESHOLD_MINUTES;
+}
+
 function getAirborneLabel(leg: FlightLeg, { nowMs, isRecent }: StatusContext): StatusLabel {
   if (isDelayed(leg.destination)) return { label: formatDelay(leg, 'destination'), tone: 'warning' };
   if (isArrivalTimeOutdated(leg)) return { label: 'Left late', tone: 'warning' };
-  if (!isRecent) return { label: 'Departed', tone: 'neutral' };
+  if (!isRecent || isOverdue(leg, 'destination', nowMs)) return { label: 'Departed', tone: 'neutral' };
   const minutesLeft = getMinutesUntil(leg, 'destination', nowMs) ?? Infinity;
   const hasCountdown = leg.hasLiveData && minutesLeft > 0 && minutesLeft < LANDING_COUNTDOWN_MINUTES;
   return { label: hasCountdown ? `Lands in ${minutesLeft} min` : 'In the air', tone: 'info' };
 }
 
+function getBoardingLabel(leg: FlightLeg, side: LegSide, { isRecent }: StatusContext): StatusLabel {
+  if (side === 'destination' && isDelayed(leg.destination))
+    return { label: formatDelay(leg, side), tone: 'warning' };
+  return isRecent ? { label: 'Boarding', tone: 'info' } : { label: 'Was boarding', tone: 'neutral' };
+}
+
 function getScheduledLabel(leg: FlightLeg, side: LegSide, { nowMs, isRecent }: StatusContext): StatusLabel {
   if (side === 'destination' && isArrivalTimeOutdated(leg)) return { label: 'Leaving late', tone: 'warning' };
-  const isOverdue = (getMinutesUntil(leg, side, nowMs) ?? 0) < -DELAY_THRESHOLD_MINUTES;
-  return leg.hasLiveData && isRecent && !isOverdue
+  return leg.hasLiveData && isRecent && !isOverdue(leg, side, nowMs)
     ? { label: 'On time', tone: 'success' }
     : { label: 'Scheduled', tone: 'neutral' };
 }
@@ -72,12 +84,24 @@ export function getFlightStatusLabel(leg: FlightLeg, side: LegSide, context: Sta
     case 'departed':
       return side === 'origin' ? { label: 'Departed', tone: 'info' } : getAirborneLabel(leg, context);
     case 'boarding':
-      return side === 'destination' && isDelayed(leg.destination)
-        ? { label: formatDelay(leg, side), tone: 'warning' }
-        : { label: 'Boarding', tone: 'info' };
+      return getBoardingLabel(leg, side, context);
     case 'delayed':
       return { label: formatDelay(leg, side), tone: 'warning' };
     case 'scheduled':
       return getScheduledLabel(leg, side, context);
   }
+}
+
+export function getHomeSide(flight: Flight): LegSide {
+  return flight.direction === 'arr' ? 'destination' : 'origin';
+}
+
+/** A departure's row shows its time at the home airport, so a later event says where it happened. */
+export function getBoardStatusLabel(flight: Flight, context: StatusContext): StatusLabel {
+  const status = getFlightStatusLabel(convertFlightToLeg(flight), getHomeSide(flight), context);
+  if (flight.direction === 'arr') return status;
+  if (flight.status === 'diverted') return { ...status, label: 'Diverted en route' };
+  if (flight.status === 'landed')
+    return { ...status, label: flight.otherCode ? `Landed at ${flight.otherCode}` : 'Departed' };
+  return status;
 }

@@ -17,6 +17,7 @@ import { RefreshControl } from '../../components/refresh-control';
 import { screenStyles, ScrollScreen, TabScreen } from '../../components/screen';
 import { SearchField } from '../../components/search-field';
 import { SegmentedControl } from '../../components/segmented-control';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { useNowMs } from '../../hooks/use-now-ms';
 import type { ScreenProps } from '../../navigation/route-types';
 import { BoardEmptyState } from './board-empty-state';
@@ -36,6 +37,10 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
   const board = boardQuery.data;
   const flights = board ? searchFlights(selectBoardFlights(board, direction, nowMs), searchText) : [];
   const isSearching = searchText.trim() !== '';
+  const isCurrent = isQueryCurrent(boardQuery, nowMs);
+  const notice = isCurrent ? undefined : <DataAgeNotice query={boardQuery} nowMs={nowMs} subject="flights" />;
+  // With large text, a fixed notice would leave no room for the flights.
+  const isNoticeScrolling = useCompactLayout().isStacked;
 
   const openFlight = useCallback(
     (flightId: string) => navigation.navigate('FlightDetail', { flightId }),
@@ -49,15 +54,12 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
   return (
     <TabScreen
       title="Flights"
-      accessory={
-        board &&
-        isQueryCurrent(boardQuery, nowMs) && <UpdatedLabel fetchedAt={board.fetchedAt} nowMs={nowMs} />
-      }
+      accessory={board && isCurrent && <UpdatedLabel fetchedAt={board.fetchedAt} nowMs={nowMs} />}
     >
       <View style={screenStyles.controls}>
         <SegmentedControl options={DIRECTION_OPTIONS} value={direction} onChange={changeDirection} />
         <SearchField placeholder="Flight number or city" value={searchText} onChangeText={setSearchText} />
-        <DataAgeNotice query={boardQuery} nowMs={nowMs} subject="flights" />
+        {!isNoticeScrolling && notice}
       </View>
       {board && flights.length > 0 ? (
         <BoardList
@@ -65,11 +67,13 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
           flights={flights}
           statusContext={{ nowMs, isRecent: isDataRecent(board.fetchedAt, nowMs) }}
           opensAtNow={!isSearching}
+          notice={isNoticeScrolling ? notice : undefined}
           onOpenFlight={openFlight}
           onRefresh={boardQuery.refresh}
         />
       ) : (
         <ScrollScreen refreshControl={<RefreshControl onRefresh={boardQuery.refresh} />}>
+          {isNoticeScrolling && notice}
           {board ? (
             <BoardEmptyState
               board={board}

@@ -18,6 +18,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type FlightLegQuery, useFlightLegQuery } from '../../api/use-flight-leg-query';
 import { Button } from '../../components/button';
+import { RowGroup } from '../../components/card';
 import { FactCard } from '../../components/fact-card';
 import { DataAgeNotice, isQueryCurrent } from '../../components/flights/data-age-notice';
 import { getFlightConclusion } from '../../components/flights/flight-conclusion';
@@ -30,6 +31,7 @@ import { Notice } from '../../components/notice';
 import { RefreshControl } from '../../components/refresh-control';
 import { ScrollScreen } from '../../components/screen';
 import { AddToTripButton } from '../../components/trips/add-to-trip-button';
+import { useCurrentWeather } from '../../components/weather/use-current-weather';
 import { WeatherRow } from '../../components/weather/weather-row';
 import { useSavedFlights } from '../../database/saved-flight-repository';
 import { useSettings } from '../../database/use-settings';
@@ -41,7 +43,7 @@ import { spacing } from '../../theme/metrics';
 import { getFlightFacts } from './flight-facts';
 import { createFlightShareText } from './flight-share-text';
 import { FlightSummaryCard } from './flight-summary-card';
-import { FollowFlightCard } from './follow-flight-card';
+import { FollowFlightRow } from './follow-flight-row';
 import { UpdatedLabel } from './updated-label';
 
 function ShareButton({ text }: { text: string }): ReactElement {
@@ -77,6 +79,7 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
   const nowMs = useNowMs();
   const { use24h } = useSettings();
   const { isNarrow } = useCompactLayout();
+  const weather = useCurrentWeather();
   const flightId = createFlightId(flightKey);
   const savedFlight = useSavedFlights().find(({ id }) => id === flightId);
   const shareText = legQuery.data && createFlightShareText(legQuery.data, nowMs, use24h);
@@ -88,12 +91,12 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
     });
   }, [navigation, flightKey.flightNumber, shareText]);
 
-  const followCard = <FollowFlightCard flightId={flightId} savedFlight={savedFlight} />;
+  const followRow = <FollowFlightRow flightId={flightId} savedFlight={savedFlight} />;
   const leg = legQuery.data?.leg ?? savedFlight?.tripFlight?.leg;
   if (!leg) {
     return (
       <ScrollScreen>
-        {savedFlight?.isFollowed && followCard}
+        {savedFlight?.isFollowed && <RowGroup>{followRow}</RowGroup>}
         {legQuery.isMissingFromFeed ? (
           <FlightNotFound />
         ) : (
@@ -110,6 +113,8 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
     savedFlight?.tripFlight && ['scheduled', 'delayed', 'boarding'].includes(leg.status);
   const side = isBeforeOwnDeparture ? 'origin' : getPrimarySide(leg);
   const canChange = leg.status !== 'landed' && !isLegOver(leg, nowMs);
+  const hasFollowRow = canChange || savedFlight?.isFollowed;
+  const hasWeatherRow = weather !== null && usesHomeAirport(flightKey) && isFlightNear(flightKey, nowMs);
   return (
     <ScrollScreen refreshControl={<RefreshControl onRefresh={legQuery.refresh} />}>
       <SourceNotice legQuery={legQuery} nowMs={nowMs} />
@@ -129,8 +134,12 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
         <AddToTripButton leg={leg} style={styles.action} />
       </View>
       {legQuery.data && <FactCard facts={getFlightFacts(leg, side)} />}
-      {(canChange || savedFlight?.isFollowed) && followCard}
-      {usesHomeAirport(flightKey) && isFlightNear(flightKey, nowMs) && <WeatherRow />}
+      {(hasFollowRow || hasWeatherRow) && (
+        <RowGroup>
+          {hasFollowRow && followRow}
+          {hasWeatherRow && <WeatherRow />}
+        </RowGroup>
+      )}
       {isRecent && isQueryCurrent(legQuery, nowMs) && <UpdatedLabel fetchedAt={fetchedAt} nowMs={nowMs} />}
     </ScrollScreen>
   );

@@ -12,6 +12,7 @@ export function UpdatedLabel({ fetchedAt, nowMs }: { fetchedAt: string; nowMs: n
       <Text
         variant="caption"
         color="textSecondary"
+        maxFontSizeMultiplier={1.3}
       >{`Updated ${formatAge(nowMs - Date.parse(fetchedAt))}`}</Text>
     </View>
   );

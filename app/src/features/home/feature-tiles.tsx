@@ -97,7 +97,7 @@ export function FeatureTiles(): ReactElement {
           onPress={openFeature}
           style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
         >
-          <IconBadge icon={icon} tone={tone} size={50} />
+          <IconBadge icon={icon} tone={tone} size={48} />
           <Text variant="label" weight="medium" align="center">
             {label}
           </Text>

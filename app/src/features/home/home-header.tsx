@@ -62,7 +62,7 @@ export function HomeHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: 20, paddingBottom: HEADER_OVERLAP + 76 },
+  header: { gap: spacing.sm, paddingHorizontal: 20, paddingBottom: HEADER_OVERLAP + 70 },
   topRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md, marginBottom: -spacing.md },
   codes: { flex: 1 },
   name: { fontSize: 28, lineHeight: 34 },

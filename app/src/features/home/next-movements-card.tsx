@@ -11,16 +11,21 @@ import { formatAge } from '@airport/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBoardQuery } from '../../api/use-board-query';
 import { RowGroup } from '../../components/card';
 import { isQueryCurrent } from '../../components/flights/data-age-notice';
-import { FlightRow, getBoardStatusLabel } from '../../components/flights/flight-row';
+import { FlightRow } from '../../components/flights/flight-row';
+import { getBoardStatusLabel } from '../../components/flights/flight-status-label';
+import { Icon } from '../../components/icon';
 import { IconBadge } from '../../components/icon-badge';
 import { ListRow } from '../../components/list-row';
 import { SkeletonRows } from '../../components/skeleton-rows';
+import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
 import { useNowMs } from '../../hooks/use-now-ms';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { CardHeading } from './card-heading';
 
 const HEADINGS = { arr: 'Next arrival', dep: 'Next departure' };
@@ -63,16 +68,46 @@ export function NextMovementsCard(): ReactElement {
     );
   }
 
+  function openFlightEditor(): void {
+    navigation.navigate('FlightEditor');
+  }
+
+  const arrival = renderMovement('arr');
+  const departure = renderMovement('dep');
+  if (!arrival && !departure) {
+    return (
+      <RowGroup>
+        <ListRow
+          title="Add a flight"
+          subtitle="See when to check in and leave"
+          leading={<IconBadge icon={Plus} />}
+          onPress={openFlightEditor}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup>
-      {renderMovement('arr')}
-      {renderMovement('dep')}
-      <ListRow
-        title="Add a flight"
-        subtitle="See when to check in and leave"
-        leading={<IconBadge icon={Plus} />}
-        onPress={() => navigation.navigate('FlightEditor')}
-      />
+      {arrival}
+      {departure}
+      <Touchable style={styles.addFlight} onPress={openFlightEditor}>
+        <Icon icon={Plus} color="accent" size={18} />
+        <Text weight="semibold" color="accent" style={styles.addFlightLabel}>
+          Add a flight
+        </Text>
+      </Touchable>
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  addFlight: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: spacing.sm,
+  },
+  addFlightLabel: { flexShrink: 1 },
+});

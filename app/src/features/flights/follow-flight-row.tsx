@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { RowGroup } from '../../components/card';
 import { FollowSwitch } from '../../components/following/follow-switch';
 import { useDatabaseWrite } from '../../database/database-hooks';
 import { setFlightFollowed, setTripFollowed } from '../../database/follow-repository';
 import type { SavedFlight } from '../../database/saved-flight-repository';
 import { usePlatformServices } from '../../platform/platform-context';
 
-interface FollowFlightCardProps {
+interface FollowFlightRowProps {
   flightId: string;
   savedFlight: SavedFlight | undefined;
 }
 
-export function FollowFlightCard({ flightId, savedFlight }: FollowFlightCardProps): ReactElement {
+export function FollowFlightRow({ flightId, savedFlight }: FollowFlightRowProps): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const { dialogs } = usePlatformServices();
   const trip = savedFlight?.tripFlight?.trip;
@@ -35,13 +34,11 @@ export function FollowFlightCard({ flightId, savedFlight }: FollowFlightCardProp
   }
 
   return (
-    <RowGroup>
-      <FollowSwitch
-        title="Follow this flight"
-        flightIds={[flightId]}
-        isFollowed={savedFlight?.isFollowed ?? false}
-        onChange={(isFollowed) => void changeFollowing(isFollowed)}
-      />
-    </RowGroup>
+    <FollowSwitch
+      title="Follow this flight"
+      flightIds={[flightId]}
+      isFollowed={savedFlight?.isFollowed ?? false}
+      onChange={(isFollowed) => void changeFollowing(isFollowed)}
+    />
   );
 }
