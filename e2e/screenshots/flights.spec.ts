@@ -107,7 +107,7 @@ test('board error', async ({ page, openApp, stubApi, advanceClock, captureScreen
 for (const [state, flightId] of Object.entries(DETAIL_FLIGHT_IDS)) {
   test(`flight detail, ${state}`, async ({ page, openApp, captureScreen }) => {
     await openApp(`/flights/${flightId}`);
-    await expect(page.getByRole('button', { name: 'Track', exact: true })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Add to My Trips' })).toBeVisible();
     await captureScreen(`flight-${state}`, { includeNarrow: state === 'delayed' });
   });
 }

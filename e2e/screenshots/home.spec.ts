@@ -66,6 +66,9 @@ test('next flight, delayed before the time to leave', async ({ page, openApp, st
   await openApp();
   await expect(page.getByTestId('next-flight-card')).toContainText('Still leave by 3:10 PM');
   await captureScreen('home-delayed-before-leaving');
+  await page.getByTestId('next-flight-card').click();
+  await expect(page.getByText('No new time yet')).toBeVisible();
+  await captureScreen('flight-no-new-arrival-time');
 });
 
 test('followed flights', async ({ page, openApp, captureScreen }) => {

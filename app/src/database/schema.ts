@@ -118,7 +118,7 @@ export const followedFlights = sqliteTable('followed_flights', {
   createdAt: text().notNull(),
 });
 
-/** The subscriptions that the server has confirmed for this phone. Not part of a backup. */
+/** The subscriptions that this phone has sent, which the server may hold. Not part of a backup. */
 export const confirmedSubscriptions = sqliteTable(
   'confirmed_subscriptions',
   {

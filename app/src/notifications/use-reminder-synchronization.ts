@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { getNowMs, useClockOffsetMs } from '../api/server-clock';
 import { useSavedFlights } from '../database/saved-flight-repository';
 import { useSettings } from '../database/use-settings';
 import { usePlatformServices } from '../platform/platform-context';
@@ -20,6 +21,7 @@ export function useReminderSynchronization(): ReminderSynchronization {
   const { status: permission } = useNotificationPermission();
   const { use24h, areRemindersEnabled } = useSettings();
   const savedFlights = useSavedFlights();
+  const clockOffsetMs = useClockOffsetMs();
   const { mutate, isError } = useMutation({
     mutationFn: (reminders: Reminder[]) => notifications.replaceReminders(reminders),
     onError: (error) => console.warn('Reminders could not be scheduled', error),
@@ -32,8 +34,10 @@ export function useReminderSynchronization(): ReminderSynchronization {
     if (permission === undefined) return;
     const tripFlights = savedFlights.flatMap(({ tripFlight }) => tripFlight ?? []);
     const isEnabled = areRemindersEnabled && permission === 'granted';
-    mutate(isEnabled ? createReminders(tripFlights, { nowMs: Date.now(), use24h }) : []);
-  }, [mutate, savedFlights, permission, areRemindersEnabled, use24h]);
+    const reminders = isEnabled ? createReminders(tripFlights, { nowMs: getNowMs(), use24h }) : [];
+    // The system fires a reminder by the device's clock, which may be wrong.
+    mutate(reminders.map((reminder) => ({ ...reminder, triggerAtMs: reminder.triggerAtMs - clockOffsetMs })));
+  }, [mutate, savedFlights, permission, areRemindersEnabled, use24h, clockOffsetMs]);
 
   useForegroundEffect(synchronize);
 

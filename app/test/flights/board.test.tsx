@@ -111,6 +111,15 @@ describe('search', () => {
     expect(getRowLabels()).toEqual([expect.stringContaining('AA 943 to Miami')]);
   });
 
+  it('looks up a number without a match on the return key', async () => {
+    await renderBoard([ATLANTA_FLIGHT]);
+    searchBoard('aa 943');
+
+    fireEvent(screen.getByLabelText('Flight number or city'), 'submitEditing');
+
+    expect(await screen.findByText('No flight that day')).toBeOnTheScreen();
+  });
+
   it('looks up a number that is not on the board for the chosen date', async () => {
     const { apiClient } = await renderBoard([ATLANTA_FLIGHT]);
     searchBoard('aa 943');

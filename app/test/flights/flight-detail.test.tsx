@@ -20,6 +20,18 @@ it('shows the times of both airports, each in its own zone', async () => {
   expect(screen.getByLabelText('To St. Thomas, 1:30 PM AST')).toBeOnTheScreen();
 });
 
+it('withholds an arrival time that predates a delay of the departure', async () => {
+  const otherAirport = {
+    timeZone: 'America/New_York',
+    scheduled: '2027-01-10T14:50:00Z',
+    estimated: '2027-01-10T17:50:00Z',
+  };
+
+  await renderDetail(buildFlight({ otherAirport }));
+
+  expect(screen.getByLabelText('To St. Thomas, No new time yet')).toBeOnTheScreen();
+});
+
 it('shows the gate, belt, aircraft and codeshares', async () => {
   await renderDetail(
     buildFlight({
@@ -80,4 +92,16 @@ it('shares the status as text', async () => {
       'To St. Thomas (STT), Jan 10, 2:12 PM AST (was 1:30 PM), gate 4',
     ].join('\n'),
   );
+});
+
+it('searches fares for the route of a cancelled flight', async () => {
+  const { apiClient } = await renderDetail(buildFlight({ status: 'cancelled' }));
+
+  await press('Find another flight');
+  await press(/^Search/);
+
+  expect(apiClient.fares.searchFares.mock.lastCall?.[0]).toMatchObject({
+    originCode: 'MIA',
+    destinationCode: 'STT',
+  });
 });

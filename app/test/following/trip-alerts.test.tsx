@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { synchronizeClock } from '../../src/api/server-clock';
 import { saveSettings } from '../../src/database/settings-repository';
 import type { Reminder } from '../../src/platform/platform-services';
 import type { FakeDevice } from '../fakes/fake-device';
@@ -121,4 +122,24 @@ it('asks before one flight’s switch stops following its whole trip', async () 
 
   expect(services.dialogs.requestConfirmation.mock.lastCall?.[0].title).toBe('Stop following “Winter”?');
   expect(screen.getByRole('switch', { name: /Follow this flight/ })).toBeChecked();
+});
+
+describe('with a device clock that is an hour ahead', () => {
+  async function receiveServerDate(date: string) {
+    await act(async () => synchronizeClock(new Headers({ date })));
+    await advanceTime(50);
+  }
+
+  afterEach(() => receiveServerDate(new Date().toUTCString()));
+
+  it('moves the reminders an hour later on that clock', async () => {
+    const { services } = await renderFollowedTrip();
+
+    await receiveServerDate('Tue, 05 Jan 2027 16:00:00 GMT');
+
+    expect(services.notifications.replaceReminders.mock.lastCall?.[0]).toMatchObject([
+      { triggerAtMs: Date.parse('2027-01-09T21:05:00Z') },
+      { title: 'Leave by 12:35 PM', triggerAtMs: Date.parse('2027-01-10T17:35:00Z') },
+    ]);
+  });
 });

@@ -21,7 +21,7 @@ it.each([
   [
     'an arrival without live data',
     { hasLiveData: false },
-    'Lands in 18 min',
+    'Due to land in 18 min',
     'Scheduled · no live updates yet',
   ],
   [
@@ -38,6 +38,12 @@ it.each([
     'an arrival that left late and has no estimate',
     { status: 'departed', origin: { actualTime: '2027-01-10T15:50:00Z' } },
     'Left Miami 1 h late',
+    'No new arrival time yet',
+  ],
+  [
+    'an arrival whose estimate precedes its delayed departure',
+    { origin: { estimated: '2027-01-10T17:50:00Z' }, destination: { estimated: '2027-01-10T17:30:00Z' } },
+    'Leaving Miami 3 h late',
     'No new arrival time yet',
   ],
   [

@@ -39,8 +39,9 @@ function formatCountdown(leg: FlightLeg, side: LegSide, context: ConclusionConte
   if (minutesLeft === undefined || !times) return leg.status === 'departed' ? 'Departed' : 'Scheduled';
   if (minutesLeft >= 2 * MINUTES_PER_DAY)
     return `${verb} in ${Math.round(minutesLeft / MINUTES_PER_DAY)} days`;
-  if (minutesLeft > 0 && context.isRecent) return `${verb} in ${formatDuration(minutesLeft)}`;
   const event = side === 'origin' ? 'to leave' : 'to land';
+  if (minutesLeft > 0 && context.isRecent)
+    return `${leg.hasLiveData ? verb : `Due ${event}`} in ${formatDuration(minutesLeft)}`;
   return `${minutesLeft < 0 ? 'Was due' : 'Due'} ${event} at ${formatClockTime(times.latest, context.use24h)}`;
 }
 

@@ -37,7 +37,9 @@ export function getMinutesUntil(leg: FlightLeg, side: LegSide, nowMs: number): n
 /** The departure is late and the feed has not revised the arrival, so the scheduled arrival cannot be trusted. */
 export function isArrivalTimeOutdated(leg: FlightLeg): boolean {
   const { estimated, actualTime } = leg.destination;
-  return isDepartureDelayed(leg.origin) && estimated === undefined && actualTime === undefined;
+  const isArrivalPending = actualTime === undefined && !['landed', 'cancelled'].includes(leg.status);
+  if (!isArrivalPending || !isDepartureDelayed(leg.origin)) return false;
+  return estimated === undefined || Date.parse(estimated) <= (getLatestTimeMs(leg.origin) ?? 0);
 }
 
 export function formatDelay(leg: FlightLeg, side: LegSide): string {

@@ -30,7 +30,7 @@ export function NoFlightMatch({ searchText, onLookUp, children }: NoFlightMatchP
     <StateView
       icon={CalendarSearch}
       title={`${displayNumber} isn’t on this list`}
-      message="Look it up by date. That works for any flight in the world."
+      message="Look it up by date, wherever it flies."
     >
       {children}
       <Button

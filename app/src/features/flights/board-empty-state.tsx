@@ -1,5 +1,4 @@
 import { type Board, type FlightDirection, searchFlights, selectBoardFlights } from '@airport/domain/flights';
-import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
@@ -16,6 +15,7 @@ interface BoardEmptyStateProps {
   searchText: string;
   nowMs: number;
   onChangeDirection: (direction: FlightDirection) => void;
+  onLookUp: (flightNumber: string) => void;
 }
 
 export function BoardEmptyState({
@@ -24,15 +24,15 @@ export function BoardEmptyState({
   searchText,
   nowMs,
   onChangeDirection,
+  onLookUp,
 }: BoardEmptyStateProps): ReactElement {
-  const navigation = useNavigation();
   const name = DIRECTION_NAMES[direction];
   if (searchText.trim() === '') {
     return (
       <StateView
         icon={Moon}
         title={`No ${name} right now`}
-        message="None are listed for the next 12 hours. Search a flight number to look up another day."
+        message="None in the next 12 hours. For another day, search a flight number."
       />
     );
   }
@@ -46,12 +46,5 @@ export function BoardEmptyState({
       </StateView>
     );
   }
-  return (
-    <NoFlightMatch
-      searchText={searchText}
-      onLookUp={(flightNumber) =>
-        navigation.navigate('FlightLookup', { flightNumber, resultScreen: 'FlightDetail' })
-      }
-    />
-  );
+  return <NoFlightMatch searchText={searchText} onLookUp={onLookUp} />;
 }

@@ -1,6 +1,7 @@
 import {
   type FlightDirection,
   isDataRecent,
+  parseFlightNumber,
   searchFlights,
   selectBoardFlights,
 } from '@airport/domain/flights';
@@ -51,6 +52,16 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
     navigation.setParams({ direction: newDirection });
   }
 
+  function lookUpFlight(flightNumber: string): void {
+    navigation.navigate('FlightLookup', { flightNumber, resultScreen: 'FlightDetail' });
+  }
+
+  // The keyboard covers the lookup button, so the return key does the same.
+  function submitSearch(): void {
+    const flightNumber = parseFlightNumber(searchText);
+    if (flightNumber && flights.length === 0) lookUpFlight(flightNumber);
+  }
+
   return (
     <TabScreen
       title="Flights"
@@ -58,7 +69,12 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
     >
       <View style={screenStyles.controls}>
         <SegmentedControl options={DIRECTION_OPTIONS} value={direction} onChange={changeDirection} />
-        <SearchField placeholder="Flight number or city" value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          placeholder="Flight number or city"
+          value={searchText}
+          onChangeText={setSearchText}
+          onSubmitEditing={submitSearch}
+        />
         {!isNoticeScrolling && notice}
       </View>
       {board && flights.length > 0 ? (
@@ -81,6 +97,7 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>): ReactE
               searchText={searchText}
               nowMs={nowMs}
               onChangeDirection={changeDirection}
+              onLookUp={lookUpFlight}
             />
           ) : (
             <FlightsPlaceholder query={boardQuery} subject="flights" />

@@ -21,6 +21,7 @@ import { Button } from '../../components/button';
 import { RowGroup } from '../../components/card';
 import { FactCard } from '../../components/fact-card';
 import { DataAgeNotice, isQueryCurrent } from '../../components/flights/data-age-notice';
+import { FindFlightButton } from '../../components/flights/find-flight-button';
 import { getFlightConclusion } from '../../components/flights/flight-conclusion';
 import { FlightNotFound } from '../../components/flights/flight-not-found';
 import { getPrimarySide } from '../../components/flights/flight-status-label';
@@ -113,6 +114,7 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
     savedFlight?.tripFlight && ['scheduled', 'delayed', 'boarding'].includes(leg.status);
   const side = isBeforeOwnDeparture ? 'origin' : getPrimarySide(leg);
   const canChange = leg.status !== 'landed' && !isLegOver(leg, nowMs);
+  const isCancelled = leg.status === 'cancelled';
   const hasFollowRow = canChange || savedFlight?.isFollowed;
   const hasWeatherRow = weather !== null && usesHomeAirport(flightKey) && isFlightNear(flightKey, nowMs);
   return (
@@ -124,13 +126,17 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
         nowMs={nowMs}
       />
       <LateInboundNotice leg={leg} />
-      <View style={[styles.actions, !isNarrow && styles.actionRow]}>
-        <Button
-          label="Track"
-          icon={Radar}
-          style={styles.action}
-          onPress={() => navigation.navigate('Tracker', { flightId })}
-        />
+      <View style={[styles.actions, !isNarrow && !isCancelled && styles.actionRow]}>
+        {isCancelled ? (
+          <FindFlightButton leg={leg} />
+        ) : (
+          <Button
+            label="Track"
+            icon={Radar}
+            style={styles.action}
+            onPress={() => navigation.navigate('Tracker', { flightId })}
+          />
+        )}
         <AddToTripButton leg={leg} style={styles.action} />
       </View>
       {legQuery.data && <FactCard facts={getFlightFacts(leg, side)} />}

@@ -60,7 +60,7 @@ export function FlightLookupScreen({ navigation, route }: ScreenProps<'FlightLoo
           icon={CalendarX}
           tone="neutral"
           title="No flight that day"
-          message={`${formatFlightNumber(flightNumber)} isn’t listed as leaving on ${formatDate(departureDate)}. Check the number or try another date.`}
+          message={`Nothing is listed for ${formatDate(departureDate)}. Check the number or try another date.`}
         />
       )}
       {lookup && lookup.legs.length > 0 && (

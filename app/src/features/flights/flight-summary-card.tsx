@@ -13,6 +13,7 @@ import {
   type LegSide,
 } from '../../components/flights/endpoint-times';
 import type { FlightConclusion } from '../../components/flights/flight-conclusion';
+import { isArrivalTimeOutdated } from '../../components/flights/flight-status-label';
 import { RouteProgress } from '../../components/flights/route-progress';
 import { Text } from '../../components/text';
 import { useSettings } from '../../database/use-settings';
@@ -26,16 +27,19 @@ function EndpointColumn({ leg, side }: { leg: FlightLeg; side: LegSide }): React
   const times = getEndpointTimes(leg, side);
   const dayOffset = times && formatDayOffset(times.latest, leg.departureDate);
   const isOrigin = side === 'origin';
+  const isOutdated = !isOrigin && isArrivalTimeOutdated(leg);
+  const replacedTime = isOutdated ? times?.latest : times?.replacedSchedule;
+  const missingTimeText = isOutdated ? 'No new time yet' : 'Time not listed';
   return (
     <View
       accessible
-      aria-label={`${isOrigin ? 'From' : 'To'} ${city}, ${times ? formatEndpointTimes(times, use24h) : 'time not available'}`}
+      aria-label={`${isOrigin ? 'From' : 'To'} ${city}, ${times && !isOutdated ? formatEndpointTimes(times, use24h) : missingTimeText}`}
       style={[styles.endpoint, !isOrigin && styles.destination]}
     >
       <Text variant="caption" color="textSecondary" align={isOrigin ? 'left' : 'right'}>
         {times ? `${city} · ${times.zoneAbbreviation}` : city}
       </Text>
-      {times ? (
+      {times && !isOutdated ? (
         <View style={styles.time}>
           <ClockTime localDateTime={times.latest} variant="title" color={times.color} />
           {dayOffset && (
@@ -45,11 +49,13 @@ function EndpointColumn({ leg, side }: { leg: FlightLeg; side: LegSide }): React
           )}
         </View>
       ) : (
-        <Text color="textSecondary">Time not listed</Text>
+        <Text color="textSecondary" align={isOrigin ? 'left' : 'right'} style={styles.missingTime}>
+          {missingTimeText}
+        </Text>
       )}
-      {times?.replacedSchedule && (
+      {replacedTime && (
         <Text variant="caption" color="textSecondary" style={styles.replacedTime}>
-          {formatClockTime(times.replacedSchedule, use24h)}
+          {formatClockTime(replacedTime, use24h)}
         </Text>
       )}
     </View>
@@ -116,5 +122,6 @@ const styles = StyleSheet.create({
   endpoint: { flex: 1 },
   destination: { alignItems: 'flex-end' },
   time: { flexDirection: 'row', gap: 2 },
+  missingTime: { paddingVertical: spacing.xs },
   replacedTime: { textDecorationLine: 'line-through' },
 });

@@ -33,7 +33,7 @@ export function NextFlightCard({ flight, nowMs }: { flight: HomeFlight; nowMs: n
   const { leg, fetchedAt } = flight;
   const { headline, detail, tone, side, action, gate } = getFlightPhase(flight, { nowMs, use24h });
   const status = getHomeStatusLabel(flight, side, nowMs);
-  const ownFlightLabel = isNarrow ? 'Your flight' : 'Your next flight';
+  const ownFlightLabel = isNarrow || side === 'destination' ? 'Your flight' : 'Your next flight';
   const title = `${flight.tripFlight ? ownFlightLabel : 'Following'} · ${formatFlightNumber(leg.number)}`;
   const isOutdated = fetchedAt && isFlightNear(leg, nowMs) && !isObservationRecent(flight, nowMs);
   const ageText = isOutdated ? `Updated ${formatAge(nowMs - Date.parse(fetchedAt))}` : undefined;
@@ -85,7 +85,7 @@ export function NextFlightCard({ flight, nowMs }: { flight: HomeFlight; nowMs: n
         </View>
       </Touchable>
       <LateInboundNotice leg={leg} style={styles.footer} />
-      <PhaseActionButton action={action} flight={flight} nowMs={nowMs} style={styles.footer} />
+      <PhaseActionButton action={action} flight={flight} style={styles.footer} />
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { spacing } from '../../theme/metrics';
 function EndpointTime({ leg, side }: { leg: FlightLeg; side: LegSide }): ReactElement {
   const { use24h } = useSettings();
   const times = getEndpointTimes(leg, side);
-  const isOutdated = side === 'destination' && leg.status !== 'landed' && isArrivalTimeOutdated(leg);
+  const isOutdated = side === 'destination' && isArrivalTimeOutdated(leg);
   const isChanged = times?.replacedSchedule !== undefined;
   return (
     <View style={[styles.time, side === 'destination' && styles.destinationTime]}>
