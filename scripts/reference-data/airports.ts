@@ -1,9 +1,9 @@
 import { findAirports } from 'airport-data-js';
 
 import { HOME_AIRPORT } from '../../domain/src/airports/home-airport';
-import { createIndexKey } from '../../domain/src/text';
+import { getExtraWords, joinColumns } from '../../domain/src/text';
 import { CITIES, TOP_RANKED_CODES } from './airport-overrides';
-import { readPackageJson, serializeRows, writeJsonFile } from './json-files';
+import { readPackageJson, serializeTables, writeJsonFile } from './json-files';
 
 interface LocationRecord {
   name: string;
@@ -90,7 +90,8 @@ export async function generateAirports(): Promise<void> {
   if (missingCodes.length > 0)
     throw new Error(`Overrides name unknown airports (codes=${missingCodes.join()})`);
 
-  // The column order is that of `AirportRow` in domain/src/airports/airport-table.ts.
+  const timeZones = [...new Set(airports.map((airport) => airport.tz))];
+  // The column order is that of `AirportColumns` in domain/src/airports/airport-table.ts.
   const rows = airports.map((airport) => {
     const { code, icao, country, tz } = airport;
     const { name, lat, lon } =
@@ -100,16 +101,18 @@ export async function generateAirports(): Promise<void> {
     const city = getCity(airport);
     const countryAirportCount = airports.filter((other) => other.country === country).length;
     const countryName = countryAirportCount <= SMALL_COUNTRY_MAX_AIRPORT_COUNT ? airport.countryName : '';
-    const indexKey = createIndexKey([
+    const aliases = [airport.city, airport.municipality, countryName];
+    return joinColumns([
       code,
       icao,
-      city,
       name,
-      airport.city,
-      airport.municipality,
-      countryName,
+      city,
+      country,
+      roundCoordinate(lat),
+      roundCoordinate(lon),
+      timeZones.indexOf(tz),
+      getExtraWords(`${code} ${icao} ${name} ${city}`, aliases),
     ]);
-    return [code, icao, name, city, country, roundCoordinate(lat), roundCoordinate(lon), tz, indexKey];
   });
-  writeJsonFile('domain/src/airports/airports.json', serializeRows(rows));
+  writeJsonFile('domain/src/airports/airports.json', serializeTables({ timeZones, airports: rows }));
 }

@@ -1,6 +1,6 @@
 import { countries, type TCountryCode } from 'countries-list';
 
-import { createIndexKey, createSearchKey } from '../../domain/src/text';
+import { createIndexKey, createSearchKey, getExtraWords, joinColumns } from '../../domain/src/text';
 import {
   ADDED_CITIES,
   ALIASES,
@@ -17,7 +17,7 @@ import {
   findZoneCountryCode,
   getZoneLocationName,
 } from './city-zones';
-import { readPackageJson, serializeRows, writeJsonFile } from './json-files';
+import { readPackageJson, serializeTables, writeJsonFile } from './json-files';
 
 interface CityRecord {
   city: string;
@@ -139,10 +139,10 @@ export function generateCities(): void {
       regionIndex = regionRows.length;
       regionRows.push([region, tz, createIndexKey([region, COUNTRY_ALIASES[countryCode] ?? ''])]);
     }
-    return [name, regionIndex, createIndexKey([name, alias])];
+    // The column order is that of `CityColumns` in domain/src/cities/city-table.ts.
+    return joinColumns([name, regionIndex, getExtraWords(name, [alias])]);
   });
 
-  const sections = Object.entries({ regions: regionRows, cities: cityRows, zones: createZoneIndex(cities) });
-  const json = sections.map(([name, rows]) => `"${name}":${serializeRows(rows)}`).join(',\n');
-  writeJsonFile('domain/src/cities/cities.json', `{${json}}`);
+  const json = serializeTables({ regions: regionRows, cities: cityRows, zones: createZoneIndex(cities) });
+  writeJsonFile('domain/src/cities/cities.json', json);
 }

@@ -13,6 +13,12 @@ export function serializeRows(rows: unknown[]): string {
   return `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]`;
 }
 
+/** Serializes an object of tables, each with one row per line. */
+export function serializeTables(tables: Record<string, unknown[]>): string {
+  const members = Object.entries(tables).map(([name, rows]) => `"${name}":${serializeRows(rows)}`);
+  return `{${members.join(',\n')}}`;
+}
+
 /** Writes `json` to `outputPath`, which is relative to the repository root. */
 export function writeJsonFile(outputPath: string, json: string): void {
   const absolutePath = path.join(REPOSITORY_DIRECTORY, outputPath);

@@ -1,4 +1,4 @@
-import { searchRows } from '../text';
+import { restoreIndexKey, searchRows, splitColumns } from '../text';
 
 export interface Airport {
   /** IATA code. */
@@ -14,34 +14,65 @@ export interface Airport {
   tz: string;
 }
 
-type AirportRow = [
+interface AirportFile {
+  timeZones: string[];
+  /** Larger airports first. */
+  airports: string[];
+}
+
+type AirportColumns = [
   code: string,
   icao: string,
   name: string,
   city: string,
   countryCode: string,
-  lat: number,
-  lon: number,
-  tz: string,
-  indexKey: string,
+  lat: string,
+  lon: string,
+  timeZoneIndex: string,
+  extraWords: string,
 ];
 
-declare function require(path: './airports.json'): AirportRow[];
+interface AirportRow {
+  columns: AirportColumns;
+  indexKey: string;
+}
 
-let rowsByCode: Map<string, AirportRow> | undefined;
+declare function require(path: './airports.json'): AirportFile;
 
-/** Returns the rows, larger airports first. Metro evaluates an `import` at startup, and a `require` when it runs. */
-function loadRows(): AirportRow[] {
+let table: { rows: AirportRow[]; rowsByCode: Map<string, AirportRow> } | undefined;
+
+/** Metro evaluates an `import` at startup, and a `require` when it runs. */
+function loadFile(): AirportFile {
   return require('./airports.json');
 }
 
-function convertRowToAirport([code, icao, name, city, countryCode, lat, lon, tz]: AirportRow): Airport {
-  return { code, icao: icao || undefined, name, city, countryCode, lat, lon, tz };
+function parseRow(row: string): AirportRow {
+  const columns = splitColumns<AirportColumns>(row);
+  return {
+    columns,
+    indexKey: restoreIndexKey(`${columns[0]} ${columns[1]} ${columns[2]} ${columns[3]}`, columns[8]),
+  };
+}
+
+/** A lookup builds the search index too, so that it is ready once the picker has listed its suggestions. */
+function loadTable(): NonNullable<typeof table> {
+  if (!table) {
+    const rows = loadFile().airports.map(parseRow);
+    table = { rows, rowsByCode: new Map(rows.map((row) => [row.columns[0], row])) };
+  }
+  return table;
+}
+
+function convertRowToAirport({ columns }: AirportRow): Airport {
+  const [code, icao, name, city, countryCode, lat, lon, timeZoneIndex] = columns;
+  const tz = loadFile().timeZones[Number(timeZoneIndex)];
+  if (!tz)
+    throw new RangeError(`Airport row has no time zone (code=${code}, timeZoneIndex=${timeZoneIndex})`);
+  return { code, icao: icao || undefined, name, city, countryCode, lat: Number(lat), lon: Number(lon), tz };
 }
 
 export function findAirport(iataCode: string): Airport | undefined {
-  rowsByCode ??= new Map(loadRows().map((row) => [row[0], row]));
-  const row = rowsByCode.get(iataCode.trim().toUpperCase());
+  const row = loadTable().rowsByCode.get(iataCode.trim().toUpperCase());
   return row && convertRowToAirport(row);
 }
 
@@ -50,7 +81,7 @@ export function findAirport(iataCode: string): Airport | undefined {
  * airports. Blank text returns St. Thomas and its main destinations.
  */
 export function searchAirports(searchText: string, limit: number): Airport[] {
-  const matches = searchRows(loadRows(), { searchText, limit, getIndexKey: (row) => row[8] }).map(
+  const matches = searchRows(loadTable().rows, { searchText, limit, getIndexKey: (row) => row.indexKey }).map(
     convertRowToAirport,
   );
   const exactMatch = findAirport(searchText);

@@ -1,12 +1,14 @@
-import { searchRows } from '../text';
+import { restoreIndexKey, searchRows, splitColumns } from '../text';
 import type { City } from './clock-city';
 
 interface CityFile {
   regions: [region: string, tz: string, indexKey: string][];
   /** Larger cities first. */
-  cities: [name: string, regionIndex: number, indexKey: string][];
+  cities: string[];
   zones: [timeZone: string, cityIndex: number][];
 }
+
+type CityColumns = [name: string, regionIndex: string, extraWords: string];
 
 interface IndexedCity {
   city: City;
@@ -23,8 +25,10 @@ function loadFile(): CityFile {
   return require('./cities.json');
 }
 
-function convertRowToCity([name, regionIndex, nameKey]: CityFile['cities'][number]): IndexedCity {
-  const regionRow = loadFile().regions[regionIndex];
+function convertRowToCity(row: string, regions: CityFile['regions']): IndexedCity {
+  const [name, regionIndex, extraWords] = splitColumns<CityColumns>(row);
+  const nameKey = restoreIndexKey(name, extraWords);
+  const regionRow = regions[Number(regionIndex)];
   if (!regionRow) throw new RangeError(`City row has no region (name=${name}, regionIndex=${regionIndex})`);
   const [region, tz, regionKey] = regionRow;
   return { city: { name, region, tz }, nameKey, nameAndRegionKey: nameKey + regionKey };
@@ -35,7 +39,8 @@ function convertRowToCity([name, regionIndex, nameKey]: CityFile['cities'][numbe
  * as "portland maine" and "japan" do.
  */
 export function searchCities(searchText: string, limit: number): City[] {
-  indexedCities ??= loadFile().cities.map(convertRowToCity);
+  const { cities, regions } = loadFile();
+  indexedCities ??= cities.map((row) => convertRowToCity(row, regions));
   const matches = new Set([
     ...searchRows(indexedCities, { searchText, limit, getIndexKey: (row) => row.nameKey }),
     ...searchRows(indexedCities, { searchText, limit, getIndexKey: (row) => row.nameAndRegionKey }),
@@ -45,8 +50,8 @@ export function searchCities(searchText: string, limit: number): City[] {
 
 /** Returns the city that stands for `timeZone`, which can be an old alias. A zone such as "UTC" has none. */
 export function findZoneCity(timeZone: string): City | undefined {
-  const { zones, cities } = loadFile();
+  const { zones, cities, regions } = loadFile();
   const zoneRow = zones.find(([name]) => name === timeZone);
   const cityRow = zoneRow && cities[zoneRow[1]];
-  return cityRow && convertRowToCity(cityRow).city;
+  return cityRow ? convertRowToCity(cityRow, regions).city : undefined;
 }

@@ -1,2 +1,3 @@
 export * from './search-index';
 export * from './search-key';
+export * from './table-row';

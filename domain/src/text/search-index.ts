@@ -21,12 +21,15 @@ export function searchRows<Row>(
   rows: readonly Row[],
   { searchText, limit, getIndexKey }: SearchOptions<Row>,
 ): Row[] {
-  const prefixes = (createSearchKey(searchText).match(/\S+/g) ?? []).map((word) => ` ${word}`);
+  const words = createSearchKey(searchText).match(/\S+/g) ?? [];
+  const [firstPrefix = '', ...otherPrefixes] = words.map((word) => ` ${word}`);
   const matches: Row[] = [];
   for (const row of rows) {
     if (matches.length >= limit) break;
     const indexKey = getIndexKey(row);
-    if (prefixes.every((prefix) => indexKey.includes(prefix))) matches.push(row);
+    // Most rows fail on the first word, which spares them the callback.
+    if (!indexKey.includes(firstPrefix)) continue;
+    if (otherPrefixes.every((prefix) => indexKey.includes(prefix))) matches.push(row);
   }
   return matches;
 }

@@ -1,11 +1,11 @@
 import { HOME_AIRPORT } from '@airport/domain/airports';
 import { createFareSearchSchema, type FareSearch, getEarliestDepartureDate } from '@airport/domain/fares';
 import { addDays } from '@airport/domain/time';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getNowMs } from '../../api/server-clock';
+import { createFormResolver } from '../../components/forms/create-form-resolver';
 import { useNowMs } from '../../hooks/use-now-ms';
 
 /** A field that is not filled in holds an empty string. */
@@ -31,7 +31,7 @@ export function useFareForm(prefill: Partial<FareSearch>): FareForm {
   const nowMs = useNowMs();
   const originCode = prefill.originCode ?? HOME_AIRPORT.code;
   return useForm({
-    resolver: zodResolver(fareFormSchema),
+    resolver: createFormResolver(fareFormSchema),
     defaultValues: {
       originCode,
       destinationCode: prefill.destinationCode ?? '',

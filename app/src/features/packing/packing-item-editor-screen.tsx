@@ -1,8 +1,8 @@
 import { packingItemSchema } from '@airport/domain/packing';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { createFormResolver } from '../../components/forms/create-form-resolver';
 import { EditorScreen } from '../../components/forms/editor-screen';
 import { TextField } from '../../components/forms/text-field';
 import { useDatabaseWrite } from '../../database/database-hooks';
@@ -14,7 +14,7 @@ const itemFormSchema = packingItemSchema.pick({ text: true });
 export function PackingItemEditorScreen({ route }: ScreenProps<'PackingItemEditor'>): ReactElement {
   const { itemId, text } = route.params;
   const write = useDatabaseWrite();
-  const form = useForm({ resolver: zodResolver(itemFormSchema), defaultValues: { text } });
+  const form = useForm({ resolver: createFormResolver(itemFormSchema), defaultValues: { text } });
   return (
     <EditorScreen
       title="Edit Item"

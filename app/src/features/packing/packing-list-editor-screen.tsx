@@ -1,11 +1,11 @@
 import { packingListSchema } from '@airport/domain/packing';
-import { zodResolver } from '@hookform/resolvers/zod';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { RowGroup } from '../../components/card';
+import { createFormResolver } from '../../components/forms/create-form-resolver';
 import { EditorScreen } from '../../components/forms/editor-screen';
 import { TextField } from '../../components/forms/text-field';
 import { Icon } from '../../components/icon';
@@ -35,7 +35,7 @@ export function PackingListEditorScreen({ route }: ScreenProps<'PackingListEdito
   const [source, setSource] = useState(sources.find(({ id }) => id === sourceId) ?? EMPTY_SOURCE);
 
   const form = useForm({
-    resolver: zodResolver(listFormSchema),
+    resolver: createFormResolver(listFormSchema),
     defaultValues: {
       name: editedList?.name ?? source.suggestedName,
       tripId: editedList?.tripId ?? initialTripId ?? null,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type DefaultValues,
   type FieldPath,
@@ -8,6 +7,8 @@ import {
   useWatch,
 } from 'react-hook-form';
 import type { z } from 'zod';
+
+import { createFormResolver } from '../../../components/forms/create-form-resolver';
 
 export interface EditorForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -26,7 +27,7 @@ export function useEditorForm<Values extends FieldValues, Output>(
   { followsStoredValues = false } = {},
 ): EditorForm<Values, Output> {
   const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
     values: followsStoredValues ? initialValues : undefined,
     resetOptions: { keepDirtyValues: true },
