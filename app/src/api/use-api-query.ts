@@ -9,6 +9,14 @@ import { useIsOffline } from './use-is-offline';
 /** Moving between two screens that show the same data does not request it twice. */
 const DEFAULT_STALE_TIME_MS = 10_000;
 
+/** The query stays subscribed, because subscribing again on focus would repeat a stale or failed request. */
+const METERED_QUERY_OPTIONS = {
+  retry: false,
+  refetchOnWindowFocus: false,
+  refetchOnReconnect: false,
+  subscribed: true,
+};
+
 interface ApiQueryOptions<Data> {
   queryKey: readonly (string | number | undefined)[];
   fetchData: () => Promise<Data>;
@@ -21,6 +29,8 @@ interface ApiQueryOptions<Data> {
   refreshIntervalMs?: number;
   /** Replaces `refreshIntervalMs` after a failure, and disables the immediate retry. */
   backoffIntervalMs?: number;
+  /** Each request is billed, so it repeats only on `refresh`, and its response is kept for `staleTimeMs`. */
+  isMetered?: boolean;
 }
 
 export interface ApiQuery<Data> {
@@ -37,6 +47,7 @@ export function useApiQuery<Data>(options: ApiQueryOptions<Data>): ApiQuery<Data
   const { queryKey, fetchData, persistenceSchema, refreshIntervalMs, backoffIntervalMs } = options;
   const database = useDatabase();
   const cacheKey = queryKey.join('/');
+  const staleTimeMs = options.staleTimeMs ?? DEFAULT_STALE_TIME_MS;
 
   const query = useQuery({
     queryKey,
@@ -49,9 +60,10 @@ export function useApiQuery<Data>(options: ApiQueryOptions<Data>): ApiQuery<Data
     initialDataUpdatedAt: 0,
     enabled: options.isEnabled ?? true,
     subscribed: useIsFocused(),
-    staleTime: options.staleTimeMs ?? DEFAULT_STALE_TIME_MS,
+    staleTime: staleTimeMs,
     refetchInterval: ({ state }) => (state.status === 'error' && backoffIntervalMs) || refreshIntervalMs,
     ...(backoffIntervalMs !== undefined && { retry: false }),
+    ...(options.isMetered && { ...METERED_QUERY_OPTIONS, gcTime: staleTimeMs }),
     meta: { failureMessage: options.failureMessage },
   });
 
