@@ -22,6 +22,7 @@ const DEV_SETTINGS: ServerSettings = {
   offBoardFlightsPerDay: UNLIMITED_COUNT,
   rateLimitPerMinute: UNLIMITED_COUNT,
   cacheMissLimitPerMinute: UNLIMITED_COUNT,
+  cacheMissLimitPerDay: UNLIMITED_COUNT,
   boardTtlMs: 15 * SECOND_MS,
   positionBatchIntervalMs: 100,
 };

@@ -4,8 +4,8 @@ import type { Environment } from './env-file';
 
 const countSchema = z.coerce.number().int().positive();
 const baseUrlSchema = z.url({ protocol: /^https?$/ });
-// fetch repeats an invalid header value in its error message, which would put the key in the log.
-const apiKeySchema = z
+// fetch repeats an invalid header value in its error message, which would put a key in the log.
+const headerTokenSchema = z
   .string({ error: 'Required' })
   .regex(/^[!-~]+$/, 'Expected printable ASCII without spaces');
 
@@ -18,21 +18,23 @@ const configSchema = z.object({
   TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
   RATE_LIMIT_PER_MINUTE: countSchema.default(6000),
   CACHE_MISS_LIMIT_PER_MINUTE: countSchema.default(30),
+  CACHE_MISS_LIMIT_PER_DAY: countSchema.default(600),
   BOARD_TTL_SECONDS: countSchema.default(60),
+  PROVIDER_CONTACT: headerTokenSchema.optional(),
 
-  AERODATABOX_API_KEY: apiKeySchema,
+  AERODATABOX_API_KEY: headerTokenSchema,
   AERODATABOX_BASE_URL: baseUrlSchema.default('https://api.aerodatabox.com'),
   AERODATABOX_DAILY_QUOTA: countSchema.default(6400),
 
-  ADSBLOL_API_KEY: apiKeySchema.optional(),
+  ADSBLOL_API_KEY: headerTokenSchema.optional(),
   ADSBLOL_BASE_URL: baseUrlSchema.default('https://api.adsb.lol'),
   ADSBLOL_DAILY_QUOTA: countSchema.default(500),
 
-  IGNAV_API_KEY: apiKeySchema.optional(),
+  IGNAV_API_KEY: headerTokenSchema.optional(),
   IGNAV_BASE_URL: baseUrlSchema.default('https://ignav.com/api'),
   IGNAV_DAILY_QUOTA: countSchema.default(1000),
 
-  LITEAPI_API_KEY: apiKeySchema.optional(),
+  LITEAPI_API_KEY: headerTokenSchema.optional(),
   LITEAPI_BASE_URL: baseUrlSchema.default('https://api.liteapi.travel/v3.0'),
   LITEAPI_DAILY_QUOTA: countSchema.default(5000),
 
@@ -40,7 +42,7 @@ const configSchema = z.object({
   AVIATIONWEATHER_BASE_URL: baseUrlSchema.default('https://aviationweather.gov'),
   NWS_BASE_URL: baseUrlSchema.default('https://api.weather.gov'),
 
-  EXPO_ACCESS_TOKEN: apiKeySchema.optional(),
+  EXPO_ACCESS_TOKEN: headerTokenSchema.optional(),
   EXPO_PUSH_BASE_URL: baseUrlSchema.default('https://exp.host'),
   OFF_BOARD_FLIGHTS_PER_DAY: countSchema.default(50),
 });

@@ -13,6 +13,7 @@ export interface ServerSettings {
   offBoardFlightsPerDay: number;
   rateLimitPerMinute: number;
   cacheMissLimitPerMinute: number;
+  cacheMissLimitPerDay: number;
   boardTtlMs: number;
   /** How long a request waits for a refresh before it gets the last good value. */
   refreshWaitMs?: number;

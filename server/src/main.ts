@@ -28,6 +28,7 @@ async function startServer(): Promise<void> {
       offBoardFlightsPerDay: config.OFF_BOARD_FLIGHTS_PER_DAY,
       rateLimitPerMinute: config.RATE_LIMIT_PER_MINUTE,
       cacheMissLimitPerMinute: config.CACHE_MISS_LIMIT_PER_MINUTE,
+      cacheMissLimitPerDay: config.CACHE_MISS_LIMIT_PER_DAY,
       boardTtlMs: config.BOARD_TTL_SECONDS * SECOND_MS,
     },
     clock: systemClock,

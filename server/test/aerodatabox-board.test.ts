@@ -42,6 +42,21 @@ describe('identity', () => {
     expect(await fetchBoard({ arrivals: [buildArrivalRow(), buildArrivalRow()] })).toHaveLength(1);
   });
 
+  it.each([
+    ['once when an aircraft cannot return in between', '17:00', '19:40', 1],
+    ['twice when an aircraft can return in between', '21:00', '23:40', 2],
+  ])(
+    'lists a number with two departures %s',
+    async (_description, departureTime, arrivalTime, expectedCount) => {
+      const laterRow = buildArrivalRow({
+        departure: { scheduledTime: buildTime(departureTime) },
+        arrival: { scheduledTime: buildTime(arrivalTime) },
+      });
+
+      expect(await fetchBoard({ arrivals: [buildArrivalRow(), laterRow] })).toHaveLength(expectedCount);
+    },
+  );
+
   it('keeps the three-letter prefix and the feed name of a carrier with no IATA code', async () => {
     const flight = await fetchArrival({ number: 'QQQ 0685', airline: { name: 'Island Hopper' } });
 

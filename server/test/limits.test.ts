@@ -128,6 +128,12 @@ describe('limits per address', () => {
     expect(await sendLookups(server, 3)).toEqual([200, 200, 429]);
   });
 
+  it('limits cache misses per day', async () => {
+    const { server } = await createTestServer(database, { cacheMissLimitPerDay: 2 });
+
+    expect(await sendLookups(server, 3)).toEqual([200, 200, 429]);
+  });
+
   it('counts a new callsign as a cache miss', async () => {
     const { server } = await createTestServer(database, { cacheMissLimitPerMinute: 1 });
     await server.inject('/positions?callsign=DAL1');

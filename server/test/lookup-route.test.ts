@@ -95,6 +95,14 @@ it('caches one empty result for every spelling of a number', async () => {
   expect(fetchLegs.mock.calls).toEqual([['AA506', '2027-02-01']]);
 });
 
+it('looks up a carrier with no IATA code by its three-letter prefix', async () => {
+  const { server, fetchLegs } = await createTestServer(database);
+
+  await server.inject('/flights/lookup?flightNumber=qqq+0685&departureDate=2027-02-01');
+
+  expect(fetchLegs).toHaveBeenCalledWith('QQQ685', '2027-02-01');
+});
+
 it('does not refresh the board for a distant date', async () => {
   const { server, fetchBoard } = await createTestServer(database);
 

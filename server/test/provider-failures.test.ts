@@ -1,38 +1,19 @@
-import { buildFareSearch, buildPushMessage } from './support/builders';
+import { parseConfig } from '../src/config';
+import { createLogger } from '../src/logger';
+import { createProviders } from '../src/providers/create-providers';
 import {
   type Responder,
   respondWithJson,
   respondWithStatus,
   setUpProviderServer,
 } from './support/provider-server';
-import { type Adapters, createAdapters } from './support/test-adapters';
+import { createAdapters, type RequestName, REQUESTS, type SendRequest } from './support/test-adapters';
+import { createTestClock } from './support/test-clock';
 
 const upstream = setUpProviderServer();
 
 const API_KEY_HEADER = { 'x-api-key': 'secret' };
 const BEARER_HEADER = { authorization: 'Bearer secret' };
-const STAY = { checkIn: '2027-02-01', checkOut: '2027-02-04' };
-const DATE_RANGE = { ...buildFareSearch(), startDate: '2027-03-12', endDate: '2027-03-18' };
-
-type SendRequest = (adapters: Adapters) => Promise<unknown>;
-
-const REQUESTS = {
-  board: ({ flights }) => flights.fetchBoard(),
-  lookup: ({ flights }) => flights.fetchLegs('AA778', '2027-01-10'),
-  positions: ({ positions }) => positions.fetchPositions(['AAL778']),
-  rates: ({ rates }) => rates.fetchRates(),
-  observation: ({ observations }) => observations.fetchObservation(),
-  warnings: ({ warnings }) => warnings.fetchWarnings(),
-  hotels: ({ hotels }) => hotels.fetchHotels('bay', { lat: 18, lon: -65 }),
-  hotelPrices: ({ hotels }) => hotels.fetchPrices(['lp1'], STAY),
-  offers: ({ fares }) => fares.fetchOffers(buildFareSearch()),
-  lowestPrices: ({ fares }) => fares.fetchLowestPrices(DATE_RANGE),
-  bookingUrl: ({ fares }) => fares.fetchBookingUrl({ offerId: 'a1' }, buildFareSearch()),
-  push: ({ push }) => push.sendMessages([buildPushMessage()]),
-  receipts: ({ push }) => push.fetchUnregisteredTicketIds(['ticket-1']),
-} satisfies Record<string, SendRequest>;
-
-type RequestName = keyof typeof REQUESTS;
 
 it.each<[RequestName, Responder, unknown]>([
   ['board', respondWithStatus(204), []],
@@ -75,6 +56,22 @@ it.each<[RequestName, object]>([
     ...expectedHeaders,
     'user-agent': expect.stringContaining('AirportFlightInfo/'),
   });
+});
+
+it("sends the operator's contact in the User-Agent", async () => {
+  const config = parseConfig({
+    DATABASE_URL: 'postgresql://localhost/airport',
+    AERODATABOX_API_KEY: 'key',
+    ADSBLOL_BASE_URL: upstream.baseUrl,
+    PROVIDER_CONTACT: 'https://airport.example/contact',
+  });
+  const { positions } = createProviders(config, createTestClock(), createLogger('silent'));
+
+  await positions.fetchPositions(['AAL778']).catch(() => undefined);
+
+  expect(upstream.requests[0]?.headers['user-agent']).toBe(
+    'AirportFlightInfo/1.0 (+https://airport.example/contact)',
+  );
 });
 
 describe.each(Object.entries<SendRequest>(REQUESTS))('%s request', (_name, sendRequest) => {

@@ -18,6 +18,10 @@ describe('parseFlightId', () => {
     expect(parseFlightId('AA778-MIA-STT-2027-01-10')).toEqual(KEY);
   });
 
+  it('returns the rotation of a repeated flight', () => {
+    expect(parseFlightId('AA778-MIA-STT-2027-01-10-2')).toEqual({ ...KEY, rotation: 2 });
+  });
+
   it('accepts an unknown airport', () => {
     expect(parseFlightId('AA778--STT-2027-01-10')).toEqual({ ...KEY, originCode: '' });
   });

@@ -6,18 +6,22 @@ export interface FlightKey {
   originCode: string;
   destinationCode: string;
   departureDate: string;
+  /** 2 for the number's second flight on this route and date, and so on. Absent for the first. */
+  rotation?: number;
 }
 
-const FLIGHT_ID_PATTERN = /^([A-Z0-9]{3,8})-([A-Z0-9]{3}|)-([A-Z0-9]{3}|)-(.{10})$/;
+const FLIGHT_ID_PATTERN = /^([A-Z0-9]{3,8})-([A-Z0-9]{3}|)-([A-Z0-9]{3}|)-(.{10})(?:-([2-9]|[1-9]\d))?$/;
 
-/** Returns an id such as `AA943-MIA-STT-2027-01-10`. */
+/** Returns an id such as `AA943-MIA-STT-2027-01-10`. A rotation is appended: `9K564-STT-STX-2027-01-10-2`. */
 export function createFlightId(key: FlightKey): string {
-  return [key.flightNumber, key.originCode, key.destinationCode, key.departureDate].join('-');
+  const flightId = [key.flightNumber, key.originCode, key.destinationCode, key.departureDate].join('-');
+  return key.rotation ? `${flightId}-${key.rotation}` : flightId;
 }
 
 export function parseFlightId(flightId: string): FlightKey | null {
-  const [, flightNumber, originCode = '', destinationCode = '', departureDate] =
+  const [, flightNumber, originCode = '', destinationCode = '', departureDate, rotation] =
     FLIGHT_ID_PATTERN.exec(flightId) ?? [];
   if (!flightNumber || !departureDate || !localDateSchema.safeParse(departureDate).success) return null;
-  return { flightNumber, originCode, destinationCode, departureDate };
+  const key = { flightNumber, originCode, destinationCode, departureDate };
+  return rotation ? { ...key, rotation: Number(rotation) } : key;
 }

@@ -30,6 +30,7 @@ export function getFlightKey(leg: FlightLeg): FlightKey {
     originCode: leg.origin.airportCode,
     destinationCode: leg.destination.airportCode,
     departureDate: leg.departureDate,
+    ...(leg.rotation && { rotation: leg.rotation }),
   };
 }
 

@@ -36,6 +36,9 @@ const flightEndpointSchema = airportDetailsSchema.extend({
   city: z.string(),
 });
 
+/** See `FlightKey`. */
+export const rotationSchema = z.number().int().min(2).max(99).optional();
+
 const flightFields = {
   /** See `createFlightId`. */
   id: z.string(),
@@ -44,6 +47,7 @@ const flightFields = {
   airline: z.string(),
   /** The scheduled date of departure, local to the origin. */
   departureDate: localDateSchema,
+  rotation: rotationSchema,
   status: flightStatusSchema,
   hasLiveData: z.boolean(),
   /** The feed reports that the flight may be cancelled. `status` is not `cancelled` until that is certain. */

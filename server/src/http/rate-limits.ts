@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@airport/domain/time';
+import { DAY_MS, MINUTE_MS } from '@airport/domain/time';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -12,7 +12,7 @@ import { RateLimitError } from '../errors';
  */
 export async function registerRateLimits(
   server: FastifyInstance,
-  { rateLimitPerMinute, cacheMissLimitPerMinute }: ServerSettings,
+  { rateLimitPerMinute, cacheMissLimitPerMinute, cacheMissLimitPerDay }: ServerSettings,
 ): Promise<(request: FastifyRequest) => Caller> {
   await server.register(rateLimit, {
     max: rateLimitPerMinute,
@@ -26,15 +26,24 @@ export async function registerRateLimits(
     errorResponseBuilder: (_request, { max, ttl }) =>
       new RateLimitError(`Too many requests (limitPerMinute=${max})`, ttl),
   });
-  const countMiss = server.createRateLimit({ max: cacheMissLimitPerMinute, timeWindow: MINUTE_MS });
+  // Within the first limit alone, one address could spend a daily quota in an hour.
+  const missLimiters = [
+    server.createRateLimit({ max: cacheMissLimitPerMinute, timeWindow: MINUTE_MS }),
+    server.createRateLimit({ max: cacheMissLimitPerDay, timeWindow: DAY_MS }),
+  ];
 
   return (request) => ({
     id: request.ip,
     quotaShare: 'general',
     async countCacheMiss() {
-      const limit = await countMiss(request);
-      if (!limit.isAllowed && limit.isExceeded) {
-        throw new RateLimitError(`Too many uncached requests (limitPerMinute=${limit.max})`, limit.ttl);
+      for (const countMiss of missLimiters) {
+        const limit = await countMiss(request);
+        if (!limit.isAllowed && limit.isExceeded) {
+          throw new RateLimitError(
+            `Too many uncached requests (limit=${limit.max}, windowMs=${limit.timeWindow})`,
+            limit.ttl,
+          );
+        }
       }
     },
   });

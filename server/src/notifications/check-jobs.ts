@@ -1,4 +1,4 @@
-import { findBoardLeg } from '@airport/domain/flights';
+import { findBoardLeg, parseFlightId } from '@airport/domain/flights';
 import { MINUTE_MS } from '@airport/domain/time';
 import { eq, inArray, lte } from 'drizzle-orm';
 import type PgBoss from 'pg-boss';
@@ -59,11 +59,13 @@ async function observeFlight(
   const caller = createInternalCaller(
     isFlightDistant(flight, clock.getNowMs()) ? 'general' : 'notifications',
   );
-  const entry = await services.lookup.lookUpFlight(flight, caller).catch(() => undefined);
+  // Only the id holds the rotation.
+  const flightKey = parseFlightId(flight.id) ?? flight;
+  const entry = await services.lookup.lookUpFlight(flightKey, caller).catch(() => undefined);
   if (!entry) return undefined;
   return {
     leg: entry.value.legs.find(({ id }) => id === flight.id),
-    isOnBoard: findBoardLeg(services.board.peekBoard()?.flights ?? [], flight) !== undefined,
+    isOnBoard: findBoardLeg(services.board.peekBoard()?.flights ?? [], flightKey) !== undefined,
     fetchedAt: entry.value.fetchedAt,
     expiresAtMs: entry.expiresAtMs,
   };

@@ -8,6 +8,9 @@ const JOB_EXPIRY_SECONDS = 30;
 const MAINTENANCE_INTERVAL_SECONDS = 10;
 const FAILED_JOB_RETENTION_SECONDS = 3600;
 
+/** pg-boss passes these to its pool. Without them, a connection that stops answering blocks its worker indefinitely. */
+const POOL_TIMEOUTS = { connectionTimeoutMillis: 10_000, query_timeout: 20_000 };
+
 export const QUEUE_NAMES = {
   checkBoardFlights: 'check-board-flights',
   checkOtherFlights: 'check-other-flights',
@@ -32,6 +35,7 @@ export type JobQueue = PgBoss;
 export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
   const jobQueue = new PgBoss({
     connectionString: databaseUrl,
+    ...POOL_TIMEOUTS,
     max: 3,
     schedule: false,
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,

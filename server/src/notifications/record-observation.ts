@@ -1,14 +1,13 @@
 import { type FlightLeg, isDataRecent } from '@airport/domain/flights';
 import { eq } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import type PgBoss from 'pg-boss';
 
+import { runTransaction, type Transaction } from '../database/run-transaction';
 import { subscriptions, watchedFlights } from '../database/schema';
 import { announcedStateSchema, isPhaseFinal } from './announced-state';
 import { detectChanges } from './detect-changes';
 import type { NotificationContext } from './notification-context';
 import { createPushJobs } from './push-jobs';
-import type { Transaction } from './subscription-store';
 import { getExpiryMs, getNextCheckMs } from './watch-schedule';
 
 export type WatchedFlight = typeof watchedFlights.$inferSelect;
@@ -82,17 +81,9 @@ export async function recordObservation(
   flightId: string,
   observation: Observation,
 ): Promise<void> {
-  const client = await database.$client.connect();
-  try {
-    await drizzle(client).transaction(async (transaction) => {
-      const jobs = await updateFlight(transaction, flightId, observation, clock.getNowMs());
-      if (jobs.length === 0) return;
-      await jobQueue.insert(jobs, { db: { executeSql: (text, values) => client.query(text, values) } });
-    });
-  } catch (error) {
-    // After a query timeout the transaction can still be open, so the connection is not reused.
-    client.release(true);
-    throw error;
-  }
-  client.release();
+  await runTransaction(database, async (transaction, client) => {
+    const jobs = await updateFlight(transaction, flightId, observation, clock.getNowMs());
+    if (jobs.length === 0) return;
+    await jobQueue.insert(jobs, { db: { executeSql: (text, values) => client.query(text, values) } });
+  });
 }

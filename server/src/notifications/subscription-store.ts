@@ -1,40 +1,32 @@
 import { HOME_AIRPORT } from '@airport/domain/airports';
-import { createFlightId, type FlightKey } from '@airport/domain/flights';
+import { createFlightId, type FlightKey, usesHomeAirport } from '@airport/domain/flights';
 import type { Subscription } from '@airport/domain/subscriptions';
 import { and, eq, inArray, not, notExists, type SQL, sql } from 'drizzle-orm';
-import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 
+import type { Database } from '../database/connect-database';
+import { runTransaction, type Transaction } from '../database/run-transaction';
 import { subscriptions, watchedFlights } from '../database/schema';
 import { getExpiryMs } from './watch-schedule';
 
 const SUBSCRIPTION_LOCK_ID = 7_884_002;
 
-export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
-
 export interface SubscriptionUsage {
   /** The token's subscriptions to other flights. */
   tokenSubscriptionCount: number;
-  /** Watched flights of the same date and kind (touching the home airport or not); 0 if this one is watched. */
+  /** Watched flights of the same date and kind (using the home airport or not); 0 if this one is watched. */
   competingFlightCount: number;
 }
 
-export function touchesHomeAirport({ originCode, destinationCode }: FlightKey): boolean {
-  return originCode === HOME_AIRPORT.code || destinationCode === HOME_AIRPORT.code;
-}
-
 /** Serializes writes across instances, so that a cap holds and a flight is not deleted under a new subscriber. */
-function runLocked(
-  database: NodePgDatabase,
-  write: (transaction: Transaction) => Promise<void>,
-): Promise<void> {
-  return database.transaction(async (transaction) => {
+function runLocked(database: Database, write: (transaction: Transaction) => Promise<void>): Promise<void> {
+  return runTransaction(database, async (transaction) => {
     await transaction.execute(sql`select pg_advisory_xact_lock(${SUBSCRIPTION_LOCK_ID})`);
     await write(transaction);
   });
 }
 
 export async function isFlightWatched(
-  database: NodePgDatabase | Transaction,
+  database: Database | Transaction,
   flightKey: FlightKey,
 ): Promise<boolean> {
   return (await database.$count(watchedFlights, eq(watchedFlights.id, createFlightId(flightKey)))) > 0;
@@ -44,7 +36,7 @@ async function readUsage(transaction: Transaction, subscription: Subscription): 
   const isHomeFlight = sql`(${HOME_AIRPORT.code} in (${watchedFlights.originCode}, ${watchedFlights.destinationCode}))`;
   const isCompetingFlight = and(
     eq(watchedFlights.departureDate, subscription.departureDate),
-    touchesHomeAirport(subscription) ? isHomeFlight : not(isHomeFlight),
+    usesHomeAirport(subscription) ? isHomeFlight : not(isHomeFlight),
   );
   return {
     tokenSubscriptionCount: await transaction.$count(
@@ -62,7 +54,7 @@ async function readUsage(transaction: Transaction, subscription: Subscription): 
 
 /** Inserts or updates the subscription, unless `assertWithinCaps` throws. A new flight is due for a check. */
 export function saveSubscription(
-  database: NodePgDatabase,
+  database: Database,
   subscription: Subscription,
   nowMs: number,
   assertWithinCaps: (usage: SubscriptionUsage) => void,
@@ -88,7 +80,7 @@ export function saveSubscription(
 }
 
 /** Also deletes the flights that are left without a subscriber, so that they are no longer fetched. */
-function deleteSubscriptions(database: NodePgDatabase, condition: SQL | undefined): Promise<void> {
+function deleteSubscriptions(database: Database, condition: SQL | undefined): Promise<void> {
   return runLocked(database, async (transaction) => {
     const deletedRows = await transaction
       .delete(subscriptions)
@@ -106,7 +98,7 @@ function deleteSubscriptions(database: NodePgDatabase, condition: SQL | undefine
 }
 
 export function deleteSubscription(
-  database: NodePgDatabase,
+  database: Database,
   pushToken: string,
   flightKey: FlightKey,
 ): Promise<void> {
@@ -117,7 +109,7 @@ export function deleteSubscription(
 }
 
 /** Deletes every subscription that has the token of one of `subscriptionIds`. */
-export async function deletePushTokens(database: NodePgDatabase, subscriptionIds: string[]): Promise<void> {
+export async function deletePushTokens(database: Database, subscriptionIds: string[]): Promise<void> {
   if (subscriptionIds.length === 0) return;
   const pushTokens = database
     .select({ pushToken: subscriptions.pushToken })

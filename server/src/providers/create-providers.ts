@@ -15,20 +15,21 @@ import type { Providers } from './provider-types';
 const FREE_FEED_DAILY_QUOTA = 10_000;
 
 export function createProviders(config: Config, clock: Clock, logger: Logger): Providers {
-  const freeFeedOptions = { dailyQuota: FREE_FEED_DAILY_QUOTA, logger };
+  const clientOptions = { contact: config.PROVIDER_CONTACT, logger };
+  const freeFeedOptions = { ...clientOptions, dailyQuota: FREE_FEED_DAILY_QUOTA };
   return {
     flights: createAeroDataBoxProvider({
+      ...clientOptions,
       baseUrl: config.AERODATABOX_BASE_URL,
       apiKey: config.AERODATABOX_API_KEY,
       dailyQuota: config.AERODATABOX_DAILY_QUOTA,
       clock,
-      logger,
     }),
     positions: createAdsbLolProvider({
+      ...clientOptions,
       baseUrl: config.ADSBLOL_BASE_URL,
       apiKey: config.ADSBLOL_API_KEY,
       dailyQuota: config.ADSBLOL_DAILY_QUOTA,
-      logger,
     }),
     rates: createFrankfurterProvider({ ...freeFeedOptions, baseUrl: config.FRANKFURTER_BASE_URL }),
     observations: createAviationWeatherProvider({
@@ -38,24 +39,24 @@ export function createProviders(config: Config, clock: Clock, logger: Logger): P
     warnings: createNwsProvider({ ...freeFeedOptions, baseUrl: config.NWS_BASE_URL }),
     hotels: config.LITEAPI_API_KEY
       ? createLiteApiProvider({
+          ...clientOptions,
           baseUrl: config.LITEAPI_BASE_URL,
           apiKey: config.LITEAPI_API_KEY,
           dailyQuota: config.LITEAPI_DAILY_QUOTA,
-          logger,
         })
       : undefined,
     fares: config.IGNAV_API_KEY
       ? createIgnavProvider({
+          ...clientOptions,
           baseUrl: config.IGNAV_BASE_URL,
           apiKey: config.IGNAV_API_KEY,
           dailyQuota: config.IGNAV_DAILY_QUOTA,
-          logger,
         })
       : undefined,
     push: createExpoPushProvider({
+      ...clientOptions,
       baseUrl: config.EXPO_PUSH_BASE_URL,
       accessToken: config.EXPO_ACCESS_TOKEN,
-      logger,
     }),
   };
 }

@@ -5,13 +5,14 @@ import { ProviderError } from './provider-error';
 
 const DEFAULT_TIMEOUT_MS = 8000;
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
-// adsb.lol answers 403 to a generic User-Agent such as Node's default.
-const USER_AGENT = 'AirportFlightInfo/1.0 (St. Thomas airport app)';
+const PRODUCT_TOKEN = 'AirportFlightInfo/1.0';
 
 /** What every HTTP adapter is configured with. */
 export interface ClientOptions {
   baseUrl: string;
   logger: Logger;
+  /** A URL or an email address at which a provider can reach the operator. */
+  contact?: string;
   timeoutMs?: number;
 }
 
@@ -53,9 +54,12 @@ async function readText(response: Response, path: string): Promise<string> {
 /** Errors name the path only: headers hold keys, and a query or a response body can repeat them. */
 export function createProviderClient(
   name: string,
-  { baseUrl, logger, timeoutMs = DEFAULT_TIMEOUT_MS }: ClientOptions,
+  { baseUrl, logger, contact, timeoutMs = DEFAULT_TIMEOUT_MS }: ClientOptions,
   headers: Record<string, string> = {},
 ): ProviderClient {
+  // adsb.lol answers 403 to a generic User-Agent such as Node's default.
+  const userAgent = `${PRODUCT_TOKEN} (${contact ? `+${contact}` : 'St. Thomas airport app'})`;
+
   async function fetchJson({
     path,
     query,
@@ -68,7 +72,7 @@ export function createProviderClient(
       method: body === undefined ? 'GET' : 'POST',
       headers: {
         accept: 'application/json',
-        'user-agent': USER_AGENT,
+        'user-agent': userAgent,
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...headers,
       },

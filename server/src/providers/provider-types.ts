@@ -18,7 +18,7 @@ export interface Provider {
 }
 
 export interface FlightProvider extends Provider {
-  /** Returns both directions from 3 hours ago to 21 hours ahead, in any order. */
+  /** Returns both directions from 3 hours ago to 21 hours ahead, in any order, without rotations. */
   fetchBoard(): Promise<Flight[]>;
   /** Returns the legs under their operating number; none for an unknown number. */
   fetchLegs(flightNumber: string, departureDate: string): Promise<FlightLeg[]>;

@@ -1,9 +1,9 @@
 import { HOME_AIRPORT } from '@airport/domain/airports';
-import { parseFlightNumber } from '@airport/domain/flights';
 import { convertToLocalDate, getDaysBetween, localDateSchema } from '@airport/domain/time';
 import { z } from 'zod';
 
 import type { Clock } from '../clock';
+import { parseFeedFlightNumber } from '../parse-feed-flight-number';
 
 /** The range of the provider's plan. */
 const MAX_LOOKUP_DAY_COUNT = 365;
@@ -11,7 +11,7 @@ const MAX_LOOKUP_DAY_COUNT = 365;
 export const flightNumberSchema = z
   .string()
   .max(32)
-  .transform(parseFlightNumber)
+  .transform(parseFeedFlightNumber)
   .pipe(z.string('Expected a flight number such as AA943'));
 
 /** Empty for a leg whose airport the feed does not know. */

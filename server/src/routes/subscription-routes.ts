@@ -1,3 +1,4 @@
+import { rotationSchema } from '@airport/domain/flights';
 import { localDateSchema } from '@airport/domain/time';
 import { z } from 'zod';
 
@@ -6,14 +7,11 @@ import type { RoutePlugin } from './route-context';
 
 const deleteBodySchema = z.object({
   pushToken: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,128}\]$/, 'Expected an Expo push token'),
-  // A carrier with no IATA code is on the board under its three-letter prefix.
-  flightNumber: z.union(
-    [flightNumberSchema, z.string().regex(/^[A-Z]{3}[A-Z0-9]{1,5}$/)],
-    'Expected a flight number such as AA943',
-  ),
+  flightNumber: flightNumberSchema,
   originCode: airportCodeSchema,
   destinationCode: airportCodeSchema,
   departureDate: localDateSchema,
+  rotation: rotationSchema,
 });
 
 export const subscriptionRoutes: RoutePlugin = async (server, { services, clock, createCaller }) => {

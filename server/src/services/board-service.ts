@@ -2,6 +2,7 @@ import { type Board, boardSchema } from '@airport/domain/flights';
 
 import { type CacheEntry, type CacheQuery, createInternalCaller } from '../cache/cache-types';
 import { formatInstant } from '../clock';
+import { assignRotations, findPreviousRotation } from './assign-rotations';
 import type { ServiceContext } from './service-context';
 
 const BOARD_CALLER = createInternalCaller('board');
@@ -25,10 +26,15 @@ export function createBoardService({
     schema: boardSchema,
     quota: quotas.flights,
     getTtlMs: () => settings.boardTtlMs,
-    async fetchValue() {
+    async fetchValue(previousBoard) {
       const flights = await providers.flights.fetchBoard();
       flights.sort((first, second) => Date.parse(first.scheduled) - Date.parse(second.scheduled));
-      return { flights, fetchedAt: formatInstant(clock.getNowMs()) };
+      return {
+        flights: assignRotations(flights, (flight) =>
+          findPreviousRotation(flight, previousBoard?.flights ?? []),
+        ),
+        fetchedAt: formatInstant(clock.getNowMs()),
+      };
     },
   };
 

@@ -12,17 +12,25 @@ export interface HealthService {
 }
 
 export function createHealthService({ quotas, logger }: ServiceContext): HealthService {
+  let pendingHealth: Promise<Health> | undefined;
+
+  async function queryHealth(): Promise<Health> {
+    try {
+      const statuses = await Promise.all(
+        Object.values(quotas).map(async (quota) => [quota.providerName, await quota.readStatus()] as const),
+      );
+      return { database: 'up', providers: Object.fromEntries(statuses) };
+    } catch (error) {
+      logger.warn({ err: error }, 'Health query failed');
+      return { database: 'down', providers: {} };
+    }
+  }
+
   return {
-    async readHealth() {
-      try {
-        const statuses = await Promise.all(
-          Object.values(quotas).map(async (quota) => [quota.providerName, await quota.readStatus()] as const),
-        );
-        return { database: 'up', providers: Object.fromEntries(statuses) };
-      } catch (error) {
-        logger.warn({ err: error }, 'Health query failed');
-        return { database: 'down', providers: {} };
-      }
+    // Concurrent requests share one set of queries, so that they cannot occupy the connection pool.
+    readHealth() {
+      pendingHealth ??= queryHealth().finally(() => (pendingHealth = undefined));
+      return pendingHealth;
     },
   };
 }

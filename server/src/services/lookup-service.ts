@@ -13,6 +13,7 @@ import { convertToLocalDate, getDaysBetween } from '@airport/domain/time';
 
 import type { CacheEntry, Caller } from '../cache/cache-types';
 import { formatInstant } from '../clock';
+import { assignRotations } from './assign-rotations';
 import type { BoardService } from './board-service';
 import { getLookupTtlMs } from './lookup-ttl';
 import type { ServiceContext } from './service-context';
@@ -85,7 +86,7 @@ export function createLookupService(
         async fetchValue() {
           const legs = await providers.flights.fetchLegs(flightNumber, departureDate);
           return {
-            legs: sortLegs(legs.map((leg) => renumberLeg(leg, flightNumber))),
+            legs: assignRotations(sortLegs(legs.map((leg) => renumberLeg(leg, flightNumber)))),
             fetchedAt: formatInstant(clock.getNowMs()),
           };
         },
@@ -99,9 +100,10 @@ export function createLookupService(
     if (!boardEntry) return readProviderLegs(parameters, caller);
 
     const requestedLeg = boardEntry.value.legs.find(
-      ({ origin, destination }) =>
+      ({ origin, destination, rotation }) =>
         origin.airportCode === parameters.originCode &&
-        destination.airportCode === parameters.destinationCode,
+        destination.airportCode === parameters.destinationCode &&
+        rotation === parameters.rotation,
     );
     if (requestedLeg) return replaceLegs(boardEntry, [requestedLeg]);
 

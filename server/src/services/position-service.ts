@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Position } from '@airport/domain/flights';
-import { SECOND_MS } from '@airport/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@airport/domain/time';
 
 import { type CacheEntry, type Caller, createInternalCaller } from '../cache/cache-types';
-import { UnavailableError } from '../errors';
+import { RateLimitError, UnavailableError } from '../errors';
 import type { BoardService } from './board-service';
 import {
   createPositionSnapshotSource,
@@ -17,6 +17,8 @@ import type { ServiceContext } from './service-context';
 const DEFAULT_BATCH_INTERVAL_MS = 3 * SECOND_MS;
 /** The first batch that a callsign joins can have been sent before the callsign was recorded. */
 const MAX_BATCH_COUNT = 2;
+/** Polling a known callsign is free, so without this cap one address could fill the batch and evict all others. */
+const MAX_CALLSIGNS_PER_CALLER = 50;
 const SNAPSHOT_CALLER = createInternalCaller('general');
 
 type SnapshotEntry = CacheEntry<PositionSnapshot>;
@@ -29,7 +31,10 @@ export interface PositionService {
 export function createPositionService(context: ServiceContext, boardService: BoardService): PositionService {
   const { cache, clock, settings } = context;
   const batchIntervalMs = settings.positionBatchIntervalMs ?? DEFAULT_BATCH_INTERVAL_MS;
-  const { query, isRequested, recordRequest } = createPositionSnapshotSource(context, boardService);
+  const { query, isRequested, countCallsigns, recordRequest } = createPositionSnapshotSource(
+    context,
+    boardService,
+  );
   const pendingMissCounts = new Map<string, Promise<void>>();
 
   function isExpired(entry: SnapshotEntry): boolean {
@@ -65,6 +70,9 @@ export function createPositionService(context: ServiceContext, boardService: Boa
 
   /** Simultaneous requests from one address for one callsign count as one cache miss. */
   function countNewCallsign(callsign: string, caller: Caller): Promise<void> | undefined {
+    if (countCallsigns(caller.id) >= MAX_CALLSIGNS_PER_CALLER) {
+      throw new RateLimitError(`Too many tracked callsigns (limit=${MAX_CALLSIGNS_PER_CALLER})`, MINUTE_MS);
+    }
     const key = `${caller.id} ${callsign}`;
     const pendingCount =
       pendingMissCounts.get(key) ?? caller.countCacheMiss?.().finally(() => pendingMissCounts.delete(key));
@@ -75,7 +83,7 @@ export function createPositionService(context: ServiceContext, boardService: Boa
   async function getPosition(callsign: string, caller: Caller): Promise<CacheEntry<Position | undefined>> {
     const isTracked = isRequested(callsign) || cache.peek(query)?.value.callsigns.includes(callsign);
     if (!isTracked) await countNewCallsign(callsign, caller);
-    recordRequest(callsign);
+    recordRequest(callsign, caller.id);
 
     const entry = await readSnapshot(callsign);
     const position = entry.value.positions[callsign];

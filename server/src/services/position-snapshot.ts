@@ -32,11 +32,18 @@ const snapshotSchema = z.object({
 
 export type PositionSnapshot = z.infer<typeof snapshotSchema>;
 
+interface CallsignRequest {
+  firstCallerId: string;
+  lastTimeMs: number;
+}
+
 export interface PositionSnapshotSource {
   /** One provider request for the board's moving flights and the recently requested callsigns. */
   query: CacheQuery<PositionSnapshot>;
   isRequested(callsign: string): boolean;
-  recordRequest(callsign: string): void;
+  /** Counts the recently requested callsigns that `callerId` was the first to request. */
+  countCallsigns(callerId: string): number;
+  recordRequest(callsign: string, callerId: string): void;
 }
 
 export function isPositionRetained(position: Position, nowMs: number): boolean {
@@ -54,16 +61,21 @@ export function createPositionSnapshotSource(
   { quotas, providers, clock }: ServiceContext,
   boardService: BoardService,
 ): PositionSnapshotSource {
-  const localRequestTimesMs = new LRUCache<string, number>({ max: MAX_REQUESTED_CALLSIGN_COUNT });
+  const localRequests = new LRUCache<string, CallsignRequest>({ max: MAX_REQUESTED_CALLSIGN_COUNT });
 
   function isRequestRecent(requestTimeMs: number): boolean {
     return clock.getNowMs() - requestTimeMs <= REQUEST_RETENTION_MS;
   }
 
+  function findRecentRequest(callsign: string): CallsignRequest | undefined {
+    const request = localRequests.get(callsign);
+    return request && isRequestRecent(request.lastTimeMs) ? request : undefined;
+  }
+
   function getRequestTimesMs(previousSnapshot: PositionSnapshot | undefined): Record<string, number> {
     const requests = [
       ...Object.entries(previousSnapshot?.requestTimesMs ?? {}),
-      ...localRequestTimesMs.entries(),
+      ...Array.from(localRequests, ([callsign, { lastTimeMs }]) => [callsign, lastTimeMs] as const),
     ];
     const newestFirst = requests
       .filter(([, timeMs]) => isRequestRecent(timeMs))
@@ -108,7 +120,14 @@ export function createPositionSnapshotSource(
       getTtlMs: (snapshot) => snapshot.ttlMs,
       fetchValue: fetchSnapshot,
     },
-    isRequested: (callsign) => isRequestRecent(localRequestTimesMs.get(callsign) ?? 0),
-    recordRequest: (callsign) => localRequestTimesMs.set(callsign, clock.getNowMs()),
+    isRequested: (callsign) => findRecentRequest(callsign) !== undefined,
+    countCallsigns: (callerId) =>
+      [...localRequests.values()].filter(
+        ({ firstCallerId, lastTimeMs }) => firstCallerId === callerId && isRequestRecent(lastTimeMs),
+      ).length,
+    recordRequest(callsign, callerId) {
+      const firstCallerId = findRecentRequest(callsign)?.firstCallerId ?? callerId;
+      localRequests.set(callsign, { firstCallerId, lastTimeMs: clock.getNowMs() });
+    },
   };
 }

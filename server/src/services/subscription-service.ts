@@ -1,14 +1,9 @@
-import { findBoardLeg, type FlightKey } from '@airport/domain/flights';
+import { findBoardLeg, type FlightKey, usesHomeAirport } from '@airport/domain/flights';
 import { type Subscription, SUBSCRIPTION_LIMIT_CODE } from '@airport/domain/subscriptions';
 
 import type { Caller } from '../cache/cache-types';
 import { HttpError } from '../errors';
-import {
-  deleteSubscription,
-  isFlightWatched,
-  saveSubscription,
-  touchesHomeAirport,
-} from '../notifications/subscription-store';
+import { deleteSubscription, isFlightWatched, saveSubscription } from '../notifications/subscription-store';
 import { getExpiryMs, isFlightDistant } from '../notifications/watch-schedule';
 import type { BoardService } from './board-service';
 import type { ServiceContext } from './service-context';
@@ -28,14 +23,14 @@ export function createSubscriptionService(
   boardService: BoardService,
 ): SubscriptionService {
   async function isOnBoard(flightKey: FlightKey): Promise<boolean> {
-    if (!touchesHomeAirport(flightKey) || isFlightDistant(flightKey, clock.getNowMs())) return false;
+    if (!usesHomeAirport(flightKey) || isFlightDistant(flightKey, clock.getNowMs())) return false;
     const board = boardService.peekBoard() ?? (await boardService.getBoard().catch(() => undefined))?.value;
     return findBoardLeg(board?.flights ?? [], flightKey) !== undefined;
   }
 
   /** The cap is per departure date, so flights that are months ahead cannot exclude today's. */
   function getDailyFlightLimit(flightKey: FlightKey): number {
-    return touchesHomeAirport(flightKey) ? MAX_HOME_FLIGHTS_PER_DAY : settings.offBoardFlightsPerDay;
+    return usesHomeAirport(flightKey) ? MAX_HOME_FLIGHTS_PER_DAY : settings.offBoardFlightsPerDay;
   }
 
   async function putSubscription(subscription: Subscription, caller: Caller): Promise<void> {

@@ -87,6 +87,7 @@ export function createTestContext(
       offBoardFlightsPerDay: 50,
       rateLimitPerMinute: 6000,
       cacheMissLimitPerMinute: 30,
+      cacheMissLimitPerDay: 600,
       boardTtlMs: 60_000,
       positionBatchIntervalMs: 20,
       ...settings,

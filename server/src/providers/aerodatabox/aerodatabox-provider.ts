@@ -4,7 +4,8 @@ import type { Clock } from '../../clock';
 import { type AdapterOptions, createProviderClient } from '../provider-client';
 import type { FlightProvider } from '../provider-types';
 import { convertBoardRows } from './convert-board';
-import { convertRowToLeg, getMovementDate, removeDuplicateLegs } from './convert-row';
+import { convertRowToLeg, getMovementDate } from './convert-row';
+import { removeDuplicateLegs } from './remove-duplicate-legs';
 import { boardResponseSchema, boardRowSchema, flightRowSchema, legsResponseSchema } from './response-schemas';
 
 const PROVIDER_NAME = 'aerodatabox';

@@ -3,7 +3,8 @@ import type { Flight, FlightDirection } from '@airport/domain/flights';
 import { convertToLocalDate } from '@airport/domain/time';
 
 import { convertLegToFlight } from '../flight-mapping';
-import { convertRowToLeg, getMovementDate, removeDuplicateLegs } from './convert-row';
+import { convertRowToLeg, getMovementDate } from './convert-row';
+import { removeDuplicateLegs } from './remove-duplicate-legs';
 import type { FlightRow } from './response-schemas';
 
 function convertRows(rows: FlightRow[], direction: FlightDirection, nowMs: number): Flight[] {

@@ -126,17 +126,3 @@ export function convertRowToLeg(row: FlightRow, departureDate: string, nowMs: nu
     destination: isEstimateOutdated ? { ...destination, estimated: undefined } : destination,
   };
 }
-
-function getReliabilityRank(leg: FlightLeg): number {
-  return (leg.origin.scheduled ? 4 : 0) + (leg.hasLiveData ? 2 : 0) + (leg.status === 'cancelled' ? 0 : 1);
-}
-
-/** The feed can list a leg twice, for example once as a cancelled remnant with no departure time. */
-export function removeDuplicateLegs(legs: FlightLeg[]): FlightLeg[] {
-  const legsById = new Map<string, FlightLeg>();
-  for (const leg of legs) {
-    const duplicate = legsById.get(leg.id);
-    if (!duplicate || getReliabilityRank(leg) > getReliabilityRank(duplicate)) legsById.set(leg.id, leg);
-  }
-  return [...legsById.values()];
-}

@@ -1,8 +1,8 @@
-import { parseFlightNumber } from '@airport/domain/flights';
 import { coordinatesSchema } from '@airport/domain/geography';
 import { timeZoneSchema } from '@airport/domain/time';
 import { z } from 'zod';
 
+import { parseFeedFlightNumber } from '../../parse-feed-flight-number';
 import { optionalField } from '../optional-field';
 
 const textSchema = optionalField(z.string().trim().min(1));
@@ -38,14 +38,8 @@ const movementSchema = z.object({
   quality: optionalField(z.array(z.string())),
 });
 
-/** A carrier with no IATA code keeps its three-letter prefix. */
-function normalizeFlightNumber(text: string): string | null {
-  const [, prefix, digits] = /^([A-Z]{3}) ?0*([1-9]\d{0,3}[A-Z]?)$/.exec(text) ?? [];
-  return parseFlightNumber(text) ?? (prefix ? `${prefix}${digits}` : null);
-}
-
 export const flightRowSchema = z.object({
-  number: z.string().transform(normalizeFlightNumber).pipe(z.string('Expected a flight number')),
+  number: z.string().transform(parseFeedFlightNumber).pipe(z.string('Expected a flight number')),
   status: z.string(),
   codeshareStatus: textSchema,
   callSign: optionalField(
