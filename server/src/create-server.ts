@@ -5,6 +5,7 @@ import { startDailyPruning } from './database/prune-database';
 import type { ServerDependencies } from './dependencies';
 import { handleError, handleUnknownRoute } from './http/handle-error';
 import { registerRateLimits } from './http/rate-limits';
+import { registerResponseCache } from './http/response-cache';
 import { startNotificationWorkers } from './notifications/notification-workers';
 import { fareRoutes } from './routes/fare-routes';
 import { flightRoutes } from './routes/flight-routes';
@@ -51,9 +52,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   server.setNotFoundHandler(handleUnknownRoute);
 
   const createCaller = await registerRateLimits(server, settings);
+  const sendCached = registerResponseCache(server, clock);
   const services = createServices(dependencies);
   for (const routePlugin of ROUTE_PLUGINS)
-    server.register(routePlugin, { services, settings, clock, createCaller });
+    server.register(routePlugin, { services, settings, clock, createCaller, sendCached });
 
   const stopPruning = await startDailyPruning(dependencies);
   server.addHook('preClose', async () => closeIdleConnectionsUntilClosed(server));

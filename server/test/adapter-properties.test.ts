@@ -61,7 +61,7 @@ function ignoreProviderError(error: unknown): undefined {
 }
 
 it.each(Object.keys(REQUESTS) as RequestName[])(
-  'reads a %s response with missing fields without a crash or a wrong value',
+  'reads the %s response with missing fields without a crash or a wrong value',
   async (name) => {
     const completeValues = new Map(listLeaves(await sendRequest(name, COMPLETE_RESPONSES[name])));
     expect(completeValues.size).toBeGreaterThan(0);

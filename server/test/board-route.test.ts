@@ -74,6 +74,14 @@ describe('response', () => {
 });
 
 describe('cache', () => {
+  it('does not repeat a response whose value has expired', async () => {
+    const { server, clock } = await createTestServer(database, { boardTtlMs: 1000 });
+    await server.inject('/flights');
+    clock.advanceTime(1000);
+
+    expect((await server.inject('/flights')).json().fetchedAt).toBe('2027-01-10T17:00:01.000Z');
+  });
+
   it('makes one provider request for 500 simultaneous requests on a cold cache', async () => {
     const { server, fetchBoard } = await createTestServer(database);
 

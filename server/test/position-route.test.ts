@@ -120,6 +120,19 @@ it('stops requesting a callsign 2 minutes after its last client', async () => {
   expect(fetchPositions).toHaveBeenLastCalledWith(['AAL943']);
 });
 
+it('keeps requesting a polled callsign while a long TTL lasts', async () => {
+  const { server, clock, fetchPositions } = await createTestServer(database, { dailyQuota: 2 });
+  fetchPositions.mockResolvedValue([buildPosition()]);
+  await server.inject(POSITION_URL);
+  clock.advanceTime(209 * MINUTE_MS);
+  await server.inject(POSITION_URL);
+  clock.advanceTime(MINUTE_MS);
+
+  await server.inject('/positions?callsign=DAL1');
+
+  expect(fetchPositions).toHaveBeenLastCalledWith(['DAL1', 'AAL943']);
+});
+
 it('still updates in the last hour of the day on a small quota', async () => {
   const { server, clock, fetchPositions } = await createTestServer(database, { dailyQuota: 20 });
   fetchPositions.mockImplementation(async () => [buildPosition({ time: clock.getNowMs() })]);

@@ -1,4 +1,4 @@
-import { eq, lte } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { cacheEntries } from '../database/schema';
@@ -12,10 +12,35 @@ export interface CacheStore {
 }
 
 export function createCacheStore({ database, logger }: ServerDependencies): CacheStore {
+  // Prepared, because building a query costs more CPU time than sending it.
+  const selectEntry = database
+    .select()
+    .from(cacheEntries)
+    .where(eq(cacheEntries.key, sql.placeholder('key')))
+    .prepare('select_cache_entry');
+  const upsertEntry = database
+    .insert(cacheEntries)
+    .values({
+      key: sql.placeholder('key'),
+      value: sql.placeholder('value'),
+      fetchedAt: sql.placeholder('fetchedAt'),
+      expiresAt: sql.placeholder('expiresAt'),
+    })
+    .onConflictDoUpdate({
+      target: cacheEntries.key,
+      set: {
+        value: sql`excluded.value`,
+        fetchedAt: sql`excluded.fetched_at`,
+        expiresAt: sql`excluded.expires_at`,
+      },
+      setWhere: lte(cacheEntries.fetchedAt, sql`excluded.fetched_at`),
+    })
+    .prepare('upsert_cache_entry');
+
   return {
     async readEntry(key, schema) {
       try {
-        const [row] = await database.select().from(cacheEntries).where(eq(cacheEntries.key, key));
+        const [row] = await selectEntry.execute({ key });
         if (!row) return undefined;
         const value = schema.parse(row.value);
         return { value, fetchedAtMs: row.fetchedAt.getTime(), expiresAtMs: row.expiresAt.getTime() };
@@ -26,16 +51,13 @@ export function createCacheStore({ database, logger }: ServerDependencies): Cach
     },
 
     async writeEntry(key, { value, fetchedAtMs, expiresAtMs }) {
-      const columns = { value, fetchedAt: new Date(fetchedAtMs), expiresAt: new Date(expiresAtMs) };
       try {
-        await database
-          .insert(cacheEntries)
-          .values({ key, ...columns })
-          .onConflictDoUpdate({
-            target: cacheEntries.key,
-            set: columns,
-            setWhere: lte(cacheEntries.fetchedAt, columns.fetchedAt),
-          });
+        await upsertEntry.execute({
+          key,
+          value,
+          fetchedAt: new Date(fetchedAtMs),
+          expiresAt: new Date(expiresAtMs),
+        });
       } catch (error) {
         logger.warn({ err: error, key }, 'Cache write failed');
       }

@@ -7,8 +7,9 @@ import { createCacheStore } from './cache-store';
 import type { CacheEntry, CacheQuery, Caller } from './cache-types';
 
 const DEFAULT_REFRESH_WAIT_MS = 3 * SECOND_MS;
-const MAX_ENTRY_COUNT = 5000;
-const MAX_TOTAL_JSON_LENGTH = 12 * 1024 * 1024;
+// An entry takes several times its JSON length in memory. An evicted one is read back from PostgreSQL.
+const MAX_ENTRY_COUNT = 2000;
+const MAX_TOTAL_JSON_LENGTH = 4 * 1024 * 1024;
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 

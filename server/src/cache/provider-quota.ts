@@ -9,6 +9,9 @@ import { createQuotaStore } from './quota-store';
 /** Applies to a 429 response that has no usable `Retry-After`. */
 const DEFAULT_PAUSE_MS = 10 * SECOND_MS;
 
+/** Every request would otherwise wait for the lock on one row, to store a time that only `/health` reads. */
+const SUCCESS_WRITE_INTERVAL_MS = 5 * SECOND_MS;
+
 export type QuotaShare = 'board' | 'notifications' | 'general';
 
 /** Fractions of the daily quota that only that share can spend. A spent share continues in `general`. */
@@ -55,6 +58,9 @@ export function createProviderQuota(
   };
   // Mirrors the stored pause, so that it holds while PostgreSQL is down.
   let pausedUntilMs = 0;
+  let nextSuccessWriteMs = 0;
+  // The UTC date on which each share ran out, so that a refusal takes no row lock.
+  const spentDates = new Map<QuotaShare, string>();
 
   function getUtcDate(): string {
     return convertToLocalDate(clock.getNowMs(), 'UTC');
@@ -72,7 +78,10 @@ export function createProviderQuota(
   }
 
   async function countRequest(share: QuotaShare): Promise<boolean> {
-    if (await store.countRequest(getUtcDate(), share, limits[share])) return true;
+    const utcDate = getUtcDate();
+    if (spentDates.get(share) !== utcDate && (await store.countRequest(utcDate, share, limits[share])))
+      return true;
+    spentDates.set(share, utcDate);
     return share !== 'general' && countRequest('general');
   }
 
@@ -87,6 +96,13 @@ export function createProviderQuota(
       const message = `Daily quota is spent (provider=${name}, share=${share})`;
       throw new QuotaError(message, getTimeUntilQuotaResetMs(clock.getNowMs()));
     }
+  }
+
+  async function recordSuccess(): Promise<void> {
+    const nowMs = clock.getNowMs();
+    if (nowMs < nextSuccessWriteMs) return;
+    nextSuccessWriteMs = nowMs + SUCCESS_WRITE_INTERVAL_MS;
+    await store.updateState({ lastSuccessAt: new Date(nowMs) }).catch(logStoreError);
   }
 
   async function recordFailure(error: unknown): Promise<UnavailableError> {
@@ -108,7 +124,7 @@ export function createProviderQuota(
       const result = await request().catch(async (error: unknown) => {
         throw await recordFailure(error);
       });
-      await store.updateState({ lastSuccessAt: new Date(clock.getNowMs()) }).catch(logStoreError);
+      await recordSuccess();
       return result;
     },
 

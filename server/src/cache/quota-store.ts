@@ -14,17 +14,31 @@ export interface QuotaStore {
 }
 
 export function createQuotaStore(database: Database, provider: string): QuotaStore {
+  // Prepared, because every cache miss runs both.
+  const incrementUsage = database
+    .insert(providerUsage)
+    .values({
+      provider,
+      utcDate: sql.placeholder('utcDate'),
+      share: sql.placeholder('share'),
+      requestCount: 1,
+    })
+    .onConflictDoUpdate({
+      target: [providerUsage.provider, providerUsage.utcDate, providerUsage.share],
+      set: { requestCount: sql`${providerUsage.requestCount} + 1` },
+      setWhere: lt(providerUsage.requestCount, sql.placeholder('limit')),
+    })
+    .prepare('increment_provider_usage');
+  const selectState = database
+    .select()
+    .from(providerStates)
+    .where(eq(providerStates.provider, provider))
+    .prepare('select_provider_state');
+
   return {
     async countRequest(utcDate, share, limit) {
       if (limit < 1) return false;
-      const result = await database
-        .insert(providerUsage)
-        .values({ provider, utcDate, share, requestCount: 1 })
-        .onConflictDoUpdate({
-          target: [providerUsage.provider, providerUsage.utcDate, providerUsage.share],
-          set: { requestCount: sql`${providerUsage.requestCount} + 1` },
-          setWhere: lt(providerUsage.requestCount, limit),
-        });
+      const result = await incrementUsage.execute({ utcDate, share, limit });
       return result.rowCount === 1;
     },
 
@@ -37,10 +51,7 @@ export function createQuotaStore(database: Database, provider: string): QuotaSto
     },
 
     async readState() {
-      const [state] = await database
-        .select()
-        .from(providerStates)
-        .where(eq(providerStates.provider, provider));
+      const [state] = await selectState.execute();
       return state;
     },
 

@@ -9,7 +9,7 @@ import { getAirlineCode } from '@airport/domain/flights';
 import { localDateSchema } from '@airport/domain/time';
 import { z } from 'zod';
 
-import { sendCached } from '../http/send-cached';
+import { sendEntry } from '../http/send-entry';
 import { optionalField } from '../providers/optional-field';
 import type { ProviderOffer } from '../providers/provider-types';
 import type { OfferList } from '../services/fare-service';
@@ -35,44 +35,34 @@ function createBookUrl(serverUrl: string, search: FareSearch, { id, airlineCode 
   return `${serverUrl}/fares/book?${new URLSearchParams(parameters).toString()}`;
 }
 
-/** The last results built from each cached list, so that their response body is encoded once. */
-const lastResults = new WeakMap<OfferList, { serverUrl: string; results: FareResults }>();
-
 function addBookUrls(offerList: OfferList, search: FareSearch, serverUrl: string): FareResults {
-  const lastResult = lastResults.get(offerList);
-  if (lastResult?.serverUrl === serverUrl) return lastResult.results;
   const offers = offerList.offers.map((offer) => ({
     ...offer,
     bookUrl: createBookUrl(serverUrl, search, offer),
   }));
-  const results = { ...offerList, offers };
-  lastResults.set(offerList, { serverUrl, results });
-  return results;
+  return { ...offerList, offers };
 }
 
-export const fareRoutes: RoutePlugin = async (server, { services, settings, clock, createCaller }) => {
+export const fareRoutes: RoutePlugin = async (
+  server,
+  { services, settings, clock, createCaller, sendCached },
+) => {
   const searchSchema = createFareSearchSchema(() => clock.getNowMs());
   const publicUrl = settings.publicUrl?.replace(/\/$/, '');
 
   server.get('/fares', { schema: { querystring: searchSchema } }, async (request, reply) => {
     const entry = await services.fares.searchFares(request.query, createCaller(request));
-    const results = addBookUrls(
-      entry.value,
-      request.query,
-      publicUrl ?? `${request.protocol}://${request.host}`,
-    );
+    const serverUrl = publicUrl ?? `${request.protocol}://${request.host}`;
+    const resultsEntry = { ...entry, value: addBookUrls(entry.value, request.query, serverUrl) };
     // The client controls the Host header, so a shared cache must not store links that are built from it.
-    return sendCached(
-      reply,
-      { ...entry, value: results },
-      clock.getNowMs(),
-      publicUrl ? 'public' : 'private',
-    );
+    return publicUrl
+      ? sendCached(reply, resultsEntry)
+      : sendEntry(reply, resultsEntry, clock.getNowMs(), 'private');
   });
 
   server.get('/fares/nearby-dates', { schema: { querystring: searchSchema } }, async (request, reply) => {
     const entry = await services.fares.getNearbyFares(request.query, createCaller(request));
-    return sendCached(reply, entry, clock.getNowMs());
+    return sendCached(reply, entry);
   });
 
   server.get('/fares/book', { schema: { querystring: bookingQuerySchema } }, async (request, reply) => {

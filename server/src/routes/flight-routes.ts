@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
-import { sendCached } from '../http/send-cached';
 import { airportCodeSchema, createDepartureDateSchema, flightNumberSchema } from './parameter-schemas';
 import type { RoutePlugin } from './route-context';
 
-export const flightRoutes: RoutePlugin = async (server, { services, clock, createCaller }) => {
+export const flightRoutes: RoutePlugin = async (server, { services, clock, createCaller, sendCached }) => {
   const lookupQuerySchema = z.object({
     flightNumber: flightNumberSchema,
     departureDate: createDepartureDateSchema(clock),
@@ -12,12 +11,10 @@ export const flightRoutes: RoutePlugin = async (server, { services, clock, creat
     destinationCode: airportCodeSchema.optional(),
   });
 
-  server.get('/flights', async (_request, reply) =>
-    sendCached(reply, await services.board.getBoard(), clock.getNowMs()),
-  );
+  server.get('/flights', async (_request, reply) => sendCached(reply, await services.board.getBoard()));
 
   server.get('/flights/lookup', { schema: { querystring: lookupQuerySchema } }, async (request, reply) => {
     const entry = await services.lookup.lookUpFlight(request.query, createCaller(request));
-    return sendCached(reply, entry, clock.getNowMs());
+    return sendCached(reply, entry);
   });
 };

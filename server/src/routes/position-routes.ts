@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { HttpError } from '../errors';
-import { sendCached } from '../http/send-cached';
 import type { RoutePlugin } from './route-context';
 
 const positionQuerySchema = z.object({
@@ -11,11 +10,11 @@ const positionQuerySchema = z.object({
     .toUpperCase(),
 });
 
-export const positionRoutes: RoutePlugin = async (server, { services, clock, createCaller }) => {
+export const positionRoutes: RoutePlugin = async (server, { services, createCaller, sendCached }) => {
   server.get('/positions', { schema: { querystring: positionQuerySchema } }, async (request, reply) => {
     const { callsign } = request.query;
     const { value, ...times } = await services.positions.getPosition(callsign, createCaller(request));
     if (!value) throw new HttpError(404, 'position_not_found', `No position is known (callsign=${callsign})`);
-    return sendCached(reply, { value, ...times }, clock.getNowMs());
+    return sendCached(reply, { value, ...times });
   });
 };

@@ -3,7 +3,6 @@ import { MIN_HOTEL_QUERY_LENGTH } from '@airport/domain/hotels';
 import { localDateSchema } from '@airport/domain/time';
 import { z } from 'zod';
 
-import { sendCached } from '../http/send-cached';
 import type { RoutePlugin } from './route-context';
 
 const MAX_HOTEL_QUERY_LENGTH = 200;
@@ -32,18 +31,14 @@ const hotelQuerySchema = z.object({
   checkOut: localDateSchema.optional(),
 });
 
-export const travelRoutes: RoutePlugin = async (server, { services, clock, createCaller }) => {
-  server.get('/rates', async (_request, reply) =>
-    sendCached(reply, await services.rates.getRates(), clock.getNowMs()),
-  );
+export const travelRoutes: RoutePlugin = async (server, { services, createCaller, sendCached }) => {
+  server.get('/rates', async (_request, reply) => sendCached(reply, await services.rates.getRates()));
 
-  server.get('/weather', async (_request, reply) =>
-    sendCached(reply, await services.weather.getWeather(), clock.getNowMs()),
-  );
+  server.get('/weather', async (_request, reply) => sendCached(reply, await services.weather.getWeather()));
 
   server.get('/hotels', { schema: { querystring: hotelQuerySchema } }, async (request, reply) => {
     const { q: name, airportCode: airport, ...stay } = request.query;
     const entry = await services.hotels.searchHotels({ name, airport, ...stay }, createCaller(request));
-    return sendCached(reply, entry, clock.getNowMs());
+    return sendCached(reply, entry);
   });
 };

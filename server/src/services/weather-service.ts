@@ -53,10 +53,8 @@ export function createWeatherService({ cache, quotas, providers, clock }: Servic
     maxAgeMs: WARNING_TTL_MS,
     fetchValue: () => providers.warnings.fetchWarnings(),
   };
-  // Kept until it expires, so that its response body is encoded once.
-  let combinedEntry: CacheEntry<Weather> | undefined;
 
-  async function combineFeeds(): Promise<CacheEntry<Weather>> {
+  async function getWeather(): Promise<CacheEntry<Weather>> {
     // The quota has already logged a failure.
     const [observationEntry, warningEntry] = await Promise.all([
       cache.read(observationQuery, WEATHER_CALLER).catch(() => undefined),
@@ -82,11 +80,5 @@ export function createWeatherService({ cache, quotas, providers, clock }: Servic
     };
   }
 
-  return {
-    async getWeather() {
-      if (!combinedEntry || combinedEntry.expiresAtMs <= clock.getNowMs())
-        combinedEntry = await combineFeeds();
-      return combinedEntry;
-    },
-  };
+  return { getWeather };
 }

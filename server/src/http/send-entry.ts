@@ -31,11 +31,11 @@ function getEncodedBody(value: object): EncodedBody {
 }
 
 /** Sends `entry.value` as JSON, with an ETag and the remaining TTL as `max-age`. */
-export function sendCached(
+export function sendEntry(
   reply: FastifyReply,
   entry: CacheEntry<object>,
   nowMs: number,
-  visibility: 'public' | 'private' = 'public',
+  visibility: 'public' | 'private',
 ): FastifyReply {
   const { identity, gzip, entityTag } = getEncodedBody(entry.value);
   const { 'if-none-match': ifNoneMatch, 'accept-encoding': acceptEncoding = '' } = reply.request.headers;
