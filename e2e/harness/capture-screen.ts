@@ -17,6 +17,8 @@ export interface CaptureOptions {
 async function captureBothThemes(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    // The page learns of the change only in its next frame, which can be late on a busy machine. A capture forces one.
+    await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
     await page.waitForTimeout(TRANSITION_DURATION_MS);
     await expect(page.locator('[data-testid="map"][data-rendering="true"]:visible')).toHaveCount(0);
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`) });
