@@ -20,7 +20,7 @@ async function setStorage(page: Page, values: Record<string, string>): Promise<v
 async function openExplore(page: Page, openApp: () => Promise<void>): Promise<void> {
   await openApp();
   await page.getByLabel('Explore tab').click();
-  await expect(page.getByTestId('map-marker-magens-bay')).toBeVisible();
+  await expect(page.getByTestId(/^map-marker-/).first()).toBeVisible();
 }
 
 test('before and after the location request', async ({ page, openApp, captureScreen }) => {
@@ -30,6 +30,11 @@ test('before and after the location request', async ({ page, openApp, captureScr
   await page.getByRole('button', { name: 'Allow', exact: true }).click();
   await expect(page.getByText('Nearest first')).toBeVisible();
   await captureScreen('explore-granted', { includeNarrow: true });
+  await page
+    .getByTestId(/^map-marker-cluster-(sapphire|lindquist|coki)/)
+    .first()
+    .click();
+  await captureScreen('explore-cluster');
   await page.getByTestId('map-marker-sapphire-beach').click();
   await expect(page.getByRole('button', { name: /^Sapphire Beach/ })).toBeInViewport({ ratio: 1 });
   await captureScreen('explore-selected');

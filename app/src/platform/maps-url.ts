@@ -20,3 +20,10 @@ export function createMapsUrl(destination: MapsDestination): string {
   const label = encodeQueryValue(destination.name ?? point);
   return isAndroid ? `geo:0,0?q=${point}(${label})` : `https://maps.apple.com/?ll=${point}&q=${label}`;
 }
+
+/** Returns the URL that opens a route from the user's location. A geo: URL cannot request one, so Android uses Google Maps. */
+export function createDirectionsUrl({ lat, lon }: Coordinates): string {
+  return Platform.OS === 'android'
+    ? `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lon}`
+    : `https://maps.apple.com/?daddr=${lat},${lon}`;
+}

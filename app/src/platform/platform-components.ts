@@ -41,6 +41,8 @@ export interface MapViewProps {
   onLoadError: () => void;
   /** The user panned or zoomed. */
   onUserGesture?: () => void;
+  /** A camera movement ended at `zoom`. */
+  onZoomChange?: (zoom: number) => void;
 }
 
 /** The system picker, shown while mounted: a dialog on Android, a bottom sheet with Cancel and Done on iOS. */

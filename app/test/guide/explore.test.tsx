@@ -13,15 +13,32 @@ describe('the map and the list', () => {
     await press('Shopping');
 
     expect(getPlaceLabels()).toHaveLength(9);
-    expect(screen.getAllByTestId(/^map-marker-/)).toHaveLength(9);
+    expect(screen.getByTestId('map-marker-mongoose-junction')).toBeOnTheScreen();
+  });
+
+  it('split a cluster when it is pressed', async () => {
+    await renderExplore();
+
+    fireEvent.press(screen.getByTestId('map-marker-cluster-cinnamon-bay'));
+
+    expect(screen.getByTestId('map-marker-trunk-bay')).toBeOnTheScreen();
+  });
+
+  it('split the clusters when the user zooms in', async () => {
+    await renderExplore();
+
+    fireEvent(screen.getByTestId('map'), 'userGesture');
+    fireEvent(screen.getByTestId('map'), 'zoomChange', 14);
+
+    expect(screen.getAllByTestId(/^map-marker-/)).toHaveLength(13);
   });
 
   it('select the row of a pressed marker', async () => {
     await renderExplore();
 
-    fireEvent.press(screen.getByTestId('map-marker-hull-bay'));
+    fireEvent.press(screen.getByTestId('map-marker-bolongo-bay'));
 
-    expect(screen.getByLabelText(/^Hull Bay,/)).toBeSelected();
+    expect(screen.getByLabelText(/^Bolongo Bay/)).toBeSelected();
   });
 
   it('center on the marker of a row, also after the user moved the map', async () => {
@@ -46,7 +63,7 @@ describe('the map and the list', () => {
     await advanceTime(10_000);
 
     expect(screen.getByText('Map unavailable')).toBeOnTheScreen();
-    expect(screen.getByTestId('map-marker-magens-bay')).toBeOnTheScreen();
+    expect(screen.getByTestId('map-marker-bolongo-bay')).toBeOnTheScreen();
   });
 });
 
@@ -78,7 +95,7 @@ describe('search', () => {
 });
 
 describe('a place', () => {
-  it('opens its named coordinates in the maps app', async () => {
+  it('opens a route to its coordinates in the maps app', async () => {
     const { services } = await renderExplore();
     await openPlace('Magens Bay');
 
@@ -86,8 +103,8 @@ describe('a place', () => {
 
     expect(services.links.openUrl).toHaveBeenCalledWith(
       Platform.select({
-        ios: 'https://maps.apple.com/?ll=18.3612,-64.9241&q=Magens%20Bay',
-        android: 'geo:0,0?q=18.3612,-64.9241(Magens%20Bay)',
+        ios: 'https://maps.apple.com/?daddr=18.3612,-64.9241',
+        android: 'https://www.google.com/maps/dir/?api=1&destination=18.3612%2C-64.9241',
       }),
     );
   });
@@ -95,6 +112,7 @@ describe('a place', () => {
   it.each([
     ['Trunk Bay', 'You’ll need a ferry'],
     ['Hassel Island', 'You’ll need a boat'],
+    ['Hassel Island', 'Show in Maps'],
     ['Main Street', /Monday to Saturday, 9:00 AM to 5:00 PM/],
   ])('%s shows "%s"', async (name, expectedText) => {
     await renderExplore();

@@ -39,6 +39,7 @@ export function MapView(props: MapViewProps): ReactElement {
     });
   });
   const reportUserGesture = useEffectEvent(() => props.onUserGesture?.());
+  const reportZoom = useEffectEvent((zoom: number) => props.onZoomChange?.(zoom));
   const reportLoadResult = useEffectEvent(() =>
     land.status === 'loaded' ? props.onLoad() : props.onLoadError(),
   );
@@ -50,6 +51,7 @@ export function MapView(props: MapViewProps): ReactElement {
     }
     const createdMap = createMap(containerRef.current);
     createdMap.on('load', () => setMap(createdMap));
+    createdMap.on('moveend', () => reportZoom(createdMap.getZoom()));
     createdMap.on('dataloading', () => setIsRendering(true));
     createdMap.on('idle', () => setIsRendering(false));
     createdMap.on('movestart', ({ originalEvent }) => {

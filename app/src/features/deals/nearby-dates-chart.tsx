@@ -108,7 +108,7 @@ const useStyles = createStyleHook((colors) => ({
     flexGrow: 1,
     justifyContent: 'flex-end',
     gap: spacing.xs,
-    minWidth: MIN_TOUCH_SIZE + spacing.xs,
+    minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 2,
   },
   label: { fontSize: 11 },

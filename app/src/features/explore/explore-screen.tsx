@@ -14,6 +14,7 @@ import { ExploreMap } from './explore-map';
 import { ExploreSheet } from './explore-sheet';
 import { LocationNotice } from './location-notice';
 import { getOverviewCamera, getPlaceCamera } from './place-camera';
+import type { PlaceCluster } from './place-clusters';
 import { PlaceList } from './place-list';
 import { getSheetLayout, SHEET_INDEXES } from './sheet-layout';
 import { TopicRows } from './topic-rows';
@@ -33,6 +34,7 @@ export function ExploreScreen({ navigation }: ScreenProps<'Explore'>): ReactElem
   const [category, setCategory] = useState<PlaceCategory>('beaches');
   const [searchText, setSearchText] = useState('');
   const [selectedPlace, setSelectedPlace] = useState<Place>();
+  const [focusedCluster, setFocusedCluster] = useState<PlaceCluster>();
   const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEXES.half);
   const [hasUserMovedMap, setHasUserMovedMap] = useState(false);
   const location = useDistanceOrigin();
@@ -49,15 +51,21 @@ export function ExploreScreen({ navigation }: ScreenProps<'Explore'>): ReactElem
   );
   const camera = selectedPlace
     ? getPlaceCamera(selectedPlace, places)
-    : getOverviewCamera(places, {
+    : getOverviewCamera(focusedCluster ?? places, {
         width: window.width,
         height: screenHeight - controlsHeight - mapBottomInset,
       });
 
-  function changeSearchText(newSearchText: string): void {
-    setSearchText(newSearchText);
+  /** Fits the map to `cluster`, or without one, to every listed place. */
+  function fitMap(cluster?: PlaceCluster): void {
+    setFocusedCluster(cluster);
     setSelectedPlace(undefined);
     setHasUserMovedMap(false);
+  }
+
+  function changeSearchText(newSearchText: string): void {
+    setSearchText(newSearchText);
+    fitMap();
   }
 
   function selectCategory(newCategory: PlaceCategory): void {
@@ -100,7 +108,8 @@ export function ExploreScreen({ navigation }: ScreenProps<'Explore'>): ReactElem
         origin={location.origin}
         camera={hasUserMovedMap ? null : camera}
         insets={{ top: controlsHeight, bottom: mapBottomInset }}
-        onMarkerPress={(place) => (place === selectedPlace ? openPlace(place) : showOnMap(place))}
+        onPlacePress={(place) => (place === selectedPlace ? openPlace(place) : showOnMap(place))}
+        onClusterPress={fitMap}
         onUserGesture={() => setHasUserMovedMap(true)}
       />
       <View style={{ paddingTop: insets.top }} onLayout={measureControls}>

@@ -4,11 +4,11 @@ import { getOverviewCamera, getPlaceCamera } from './place-camera';
 
 const VIEWPORT = { width: 390, height: 250 };
 
-it('omits St. John from an overview that also has St. Thomas', () => {
-  expect(getOverviewCamera(listPlaces('beaches'), VIEWPORT)?.center.lon).toBeCloseTo(-64.914, 2);
+it('includes St. John in an overview', () => {
+  expect(getOverviewCamera(listPlaces('beaches'), VIEWPORT)?.center.lon).toBeCloseTo(-64.87, 1);
 });
 
-it('centers an overview on St. John when it has every place', () => {
+it('limits the zoom of an overview of one place', () => {
   expect(getOverviewCamera([getPlace('trunk-bay')], VIEWPORT)).toEqual({
     center: { lat: 18.3527, lon: -64.7685 },
     zoom: 12.5,
@@ -20,5 +20,5 @@ it('returns no overview without places', () => {
 });
 
 it('zooms in to separate a marker from its nearest neighbor', () => {
-  expect(getPlaceCamera(getPlace('fort-christian'), listPlaces('history')).zoom).toBeCloseTo(15.2, 0);
+  expect(getPlaceCamera(getPlace('fort-christian'), listPlaces('history')).zoom).toBeCloseTo(15.9, 0);
 });

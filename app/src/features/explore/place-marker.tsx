@@ -7,8 +7,10 @@ import { Text } from '../../components/text';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { CATEGORY_APPEARANCES } from './place-categories';
+import type { PlaceCluster } from './place-clusters';
 
 const LABEL_HEIGHT = 26;
+const SMALL_SIZE = 30;
 
 interface PlaceMarkerProps {
   place: Place;
@@ -19,7 +21,7 @@ interface PlaceMarkerProps {
 export function PlaceMarker({ place, variant }: PlaceMarkerProps): ReactElement {
   const styles = useStyles();
   const { icon, color } = CATEGORY_APPEARANCES[place.category];
-  const size = variant === 'small' ? 30 : MIN_TOUCH_SIZE;
+  const size = variant === 'small' ? SMALL_SIZE : MIN_TOUCH_SIZE;
   return (
     <View aria-hidden style={[styles.marker, variant === 'labeled' && styles.labeledMarker]}>
       {variant === 'labeled' && (
@@ -31,6 +33,20 @@ export function PlaceMarker({ place, variant }: PlaceMarkerProps): ReactElement 
       )}
       <View style={[styles.circle, { width: size, height: size, backgroundColor: color }]}>
         <Icon icon={icon} color="onHero" size={size / 2} />
+      </View>
+    </View>
+  );
+}
+
+export function ClusterMarker({ cluster }: { cluster: PlaceCluster }): ReactElement {
+  const styles = useStyles();
+  const { color } = CATEGORY_APPEARANCES[cluster[0].category];
+  return (
+    <View aria-hidden style={styles.marker}>
+      <View style={[styles.circle, { width: SMALL_SIZE, height: SMALL_SIZE, backgroundColor: color }]}>
+        <Text weight="semibold" color="onHero" allowFontScaling={false}>
+          {cluster.length}
+        </Text>
       </View>
     </View>
   );

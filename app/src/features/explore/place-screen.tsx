@@ -2,21 +2,18 @@ import { formatPlaceDistance, getPlace } from '@airport/domain/places';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
 import { StatusPill } from '../../components/status-pill';
 import { Text } from '../../components/text';
 import { useSettings } from '../../database/use-settings';
 import type { ScreenProps } from '../../navigation/route-types';
-import { createMapsUrl } from '../../platform/maps-url';
-import { useOpenUrl } from '../../platform/use-open-url';
 import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
+import { DirectionsButton } from './directions-button';
 import { CATEGORY_APPEARANCES } from './place-categories';
 import { PlaceFacts } from './place-facts';
 import { PlaceMap } from './place-map';
@@ -31,7 +28,6 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const openUrl = useOpenUrl();
   const { useMetricUnits } = useSettings();
   const { origin } = useDistanceOrigin();
   const [isSceneCovered, setIsSceneCovered] = useState(false);
@@ -71,11 +67,7 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
         </View>
       </ScrollView>
       <View style={styles.footer}>
-        <Button
-          label={place.island === 'Hassel Island' ? 'Show in Maps' : 'Directions'}
-          icon={Navigation}
-          onPress={() => openUrl(createMapsUrl({ coordinates: place, name: place.name }))}
-        />
+        <DirectionsButton place={place} origin={origin} />
       </View>
       <View
         style={[

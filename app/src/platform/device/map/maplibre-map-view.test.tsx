@@ -113,6 +113,14 @@ it('calls onLoadError after the 20 s load timeout', () => {
   expect(onLoadError).toHaveBeenCalledTimes(1);
 });
 
+it('calls onZoomChange when a camera movement ends', () => {
+  const { onZoomChange } = renderMap({ onZoomChange: jest.fn() });
+
+  emitMapEvent('regionDidChange', { zoom: 14 });
+
+  expect(onZoomChange).toHaveBeenCalledWith(14);
+});
+
 it('calls onUserGesture when the user pans', () => {
   const { onUserGesture } = renderMap();
 

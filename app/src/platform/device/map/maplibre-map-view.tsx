@@ -76,6 +76,7 @@ export function MapLibreMapView(props: MapViewProps): ReactElement {
       touchRotate={false}
       touchPitch={false}
       onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
+      onRegionDidChange={({ nativeEvent }) => props.onZoomChange?.(nativeEvent.zoom)}
       onRegionWillChange={({ nativeEvent }) => {
         if (isUserGesture(nativeEvent)) {
           onUserGesture?.();
