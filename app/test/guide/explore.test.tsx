@@ -18,27 +18,29 @@ describe('the map and the list', () => {
 
   it('split a cluster when it is pressed', async () => {
     await renderExplore();
+    await press('History');
 
-    fireEvent.press(screen.getByTestId('map-marker-cluster-cinnamon-bay'));
+    fireEvent.press(screen.getByTestId('map-marker-cluster-blackbeards-castle'));
 
-    expect(screen.getByTestId('map-marker-trunk-bay')).toBeOnTheScreen();
+    expect(screen.getByTestId('map-marker-bluebeards-castle')).toBeOnTheScreen();
   });
 
   it('split the clusters when the user zooms in', async () => {
     await renderExplore();
+    await press('History');
 
     fireEvent(screen.getByTestId('map'), 'userGesture');
-    fireEvent(screen.getByTestId('map'), 'zoomChange', 14);
+    fireEvent(screen.getByTestId('map'), 'zoomChange', 17);
 
-    expect(screen.getAllByTestId(/^map-marker-/)).toHaveLength(13);
+    expect(screen.getAllByTestId(/^map-marker-/)).toHaveLength(11);
   });
 
   it('select the row of a pressed marker', async () => {
     await renderExplore();
 
-    fireEvent.press(screen.getByTestId('map-marker-bolongo-bay'));
+    fireEvent.press(screen.getByTestId('map-marker-hull-bay'));
 
-    expect(screen.getByLabelText(/^Bolongo Bay/)).toBeSelected();
+    expect(screen.getByLabelText(/^Hull Bay,/)).toBeSelected();
   });
 
   it('center on the marker of a row, also after the user moved the map', async () => {
@@ -63,7 +65,7 @@ describe('the map and the list', () => {
     await advanceTime(10_000);
 
     expect(screen.getByText('Map unavailable')).toBeOnTheScreen();
-    expect(screen.getByTestId('map-marker-bolongo-bay')).toBeOnTheScreen();
+    expect(screen.getByTestId('map-marker-magens-bay')).toBeOnTheScreen();
   });
 });
 

@@ -4,7 +4,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { RowGroup } from '../../components/card';
@@ -20,6 +20,9 @@ import { spacing } from '../../theme/metrics';
 import { PopularRoutes } from './popular-routes';
 import type { FareForm } from './use-fare-form';
 
+/** Centers the button on the gap between the fields, whether or not an error is shown below them. */
+const SWAP_BUTTON_OFFSET = 42;
+
 interface FareSearchFormProps {
   form: FareForm;
   onSubmit: (search: FareSearch) => void;
@@ -31,6 +34,7 @@ function getAirportValue(code: string): { code: string; city: string } {
 
 export function FareSearchForm({ form, onSubmit }: FareSearchFormProps): ReactElement {
   const { control } = form;
+  const { fontScale } = useWindowDimensions();
   const { errors, isSubmitted } = useFormState({ control });
   const [originCode, destinationCode, departureDate, returnDate, passengerCount] = useWatch({
     control,
@@ -74,7 +78,7 @@ export function FareSearchForm({ form, onSubmit }: FareSearchFormProps): ReactEl
             />
           </FieldRow>
         </View>
-        <View style={styles.swapButton}>
+        <View style={{ marginTop: SWAP_BUTTON_OFFSET * fontScale }}>
           <IconButton
             icon={ArrowUpDown}
             variant="soft"
@@ -130,7 +134,5 @@ export function FareSearchForm({ form, onSubmit }: FareSearchFormProps): ReactEl
 const styles = StyleSheet.create({
   route: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   airports: { flex: 1, gap: spacing.sm },
-  // Centers the button on the gap between the fields, whether or not an error is shown below them.
-  swapButton: { marginTop: 42 },
   removeReturn: { alignItems: 'flex-end', marginVertical: -spacing.md },
 });

@@ -6,6 +6,7 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { playHaptic } from '../../platform/haptics';
 import type { ColorName } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
@@ -29,6 +30,7 @@ interface NearbyDatesChartProps {
 export function NearbyDatesChart(props: NearbyDatesChartProps): ReactElement | null {
   const { nearbyFares, selectedDate, selectedPrice, onSelect } = props;
   const styles = useStyles();
+  const { isStacked } = useCompactLayout();
   const { formatPrice } = useFarePriceFormat(nearbyFares.currency);
   const dates = nearbyFares.dates.map((date) =>
     date.departureDate === selectedDate && selectedPrice !== undefined
@@ -56,7 +58,7 @@ export function NearbyDatesChart(props: NearbyDatesChartProps): ReactElement | n
         aria-label={`${formatDate(departureDate, 'long')}, ${priceLabel}${isLowest ? ', lowest' : ''}`}
         aria-selected={isSelected}
         onPress={() => selectDate(date)}
-        style={styles.column}
+        style={[styles.column, isStacked && styles.wideColumn]}
       >
         <Text variant="label" color={isLowest ? 'success' : dateColor} align="center" style={styles.label}>
           {price === null ? '–' : formatPrice(price)}
@@ -111,6 +113,7 @@ const useStyles = createStyleHook((colors) => ({
     minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 2,
   },
+  wideColumn: { paddingHorizontal: spacing.sm },
   label: { fontSize: 11 },
   bar: { borderRadius: spacing.sm, backgroundColor: colors.surfaceMuted },
   missingBar: {

@@ -59,7 +59,7 @@ export function ExploreControls(props: ExploreControlsProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
-  searchRow: { flexDirection: 'row', gap: spacing.sm },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   search: { flex: 1, borderRadius: radii.field, boxShadow: shadows.floating },
   topicsButton: { boxShadow: shadows.floating },
 });

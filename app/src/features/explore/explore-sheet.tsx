@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { radii, SCREEN_MARGIN, shadows, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { SHEET_INDEXES, type SheetLayout } from './sheet-layout';
@@ -20,6 +21,7 @@ interface SheetHandleProps {
 /** Its button does what a drag does, for screen readers among others. */
 function SheetHandle({ title, caption, index, onChangeIndex }: SheetHandleProps): ReactElement {
   const styles = useStyles();
+  const { isStacked } = useCompactLayout();
   const isExpanded = index === SHEET_INDEXES.expanded;
   return (
     <View style={styles.handle}>
@@ -28,9 +30,11 @@ function SheetHandle({ title, caption, index, onChangeIndex }: SheetHandleProps)
         <Text variant="title" role="heading" style={styles.title}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-          {caption}
-        </Text>
+        {!isStacked && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
         <IconButton
           icon={isExpanded ? ChevronDown : ChevronUp}
           color="textSecondary"
