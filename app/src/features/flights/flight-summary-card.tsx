@@ -17,16 +17,19 @@ import { isArrivalTimeOutdated } from '../../components/flights/flight-status-la
 import { RouteProgress } from '../../components/flights/route-progress';
 import { Text } from '../../components/text';
 import { useSettings } from '../../database/use-settings';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { TONE_COLORS } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
 function EndpointColumn({ leg, side }: { leg: FlightLeg; side: LegSide }): ReactElement {
   const { use24h } = useSettings();
+  const { isStacked } = useCompactLayout();
   const { city } = leg[side];
   const times = getEndpointTimes(leg, side);
   const dayOffset = times && formatDayOffset(times.latest, leg.departureDate);
   const isOrigin = side === 'origin';
+  const align = isOrigin || isStacked ? 'left' : 'right';
   const isOutdated = !isOrigin && isArrivalTimeOutdated(leg);
   const replacedTime = isOutdated ? times?.latest : times?.replacedSchedule;
   const missingTimeText = isOutdated ? 'No new time yet' : 'Time not listed';
@@ -34,9 +37,9 @@ function EndpointColumn({ leg, side }: { leg: FlightLeg; side: LegSide }): React
     <View
       accessible
       aria-label={`${isOrigin ? 'From' : 'To'} ${city}, ${times && !isOutdated ? formatEndpointTimes(times, use24h) : missingTimeText}`}
-      style={[styles.endpoint, !isOrigin && styles.destination]}
+      style={[!isStacked && styles.endpoint, align === 'right' && styles.destination]}
     >
-      <Text variant="caption" color="textSecondary" align={isOrigin ? 'left' : 'right'}>
+      <Text variant="caption" color="textSecondary" align={align}>
         {times ? `${city} · ${times.zoneAbbreviation}` : city}
       </Text>
       {times && !isOutdated ? (
@@ -49,7 +52,7 @@ function EndpointColumn({ leg, side }: { leg: FlightLeg; side: LegSide }): React
           )}
         </View>
       ) : (
-        <Text color="textSecondary" align={isOrigin ? 'left' : 'right'} style={styles.missingTime}>
+        <Text color="textSecondary" align={align} style={styles.missingTime}>
           {missingTimeText}
         </Text>
       )}
@@ -70,6 +73,7 @@ interface FlightSummaryCardProps {
 
 export function FlightSummaryCard({ leg, conclusion, nowMs }: FlightSummaryCardProps): ReactElement {
   const { colors } = useTheme();
+  const { isStacked } = useCompactLayout();
   const { foreground, background } = TONE_COLORS[conclusion.tone];
   const codeshareText = leg.codeshares?.length
     ? ` · also ${leg.codeshares.map(formatFlightNumber).join(', ')}`
@@ -86,7 +90,7 @@ export function FlightSummaryCard({ leg, conclusion, nowMs }: FlightSummaryCardP
       </View>
       <View style={styles.body}>
         <View style={styles.row}>
-          <AirlineBadge airlineCode={getAirlineCode(leg.number)} />
+          {!isStacked && <AirlineBadge airlineCode={getAirlineCode(leg.number)} />}
           <View style={styles.airline}>
             <Text variant="headline">{leg.airline}</Text>
             <Text variant="caption" color="textSecondary">
@@ -102,7 +106,7 @@ export function FlightSummaryCard({ leg, conclusion, nowMs }: FlightSummaryCardP
           />
           <Text variant="display">{leg.destination.airportCode || '—'}</Text>
         </View>
-        <View style={styles.endpoints}>
+        <View style={[styles.endpoints, isStacked && styles.stackedEndpoints]}>
           <EndpointColumn leg={leg} side="origin" />
           <EndpointColumn leg={leg} side="destination" />
         </View>
@@ -119,6 +123,7 @@ const styles = StyleSheet.create({
   airline: { flex: 1 },
   route: { marginTop: spacing.md, marginBottom: spacing.xs },
   endpoints: { flexDirection: 'row', gap: spacing.md },
+  stackedEndpoints: { flexDirection: 'column' },
   endpoint: { flex: 1 },
   destination: { alignItems: 'flex-end' },
   time: { flexDirection: 'row', gap: 2 },

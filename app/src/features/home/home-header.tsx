@@ -27,18 +27,16 @@ export function HomeHeader(): ReactElement {
   const nowMs = useNowMs();
   const { use24h } = useSettings();
   const { code, icao, city, region, name, tz } = HOME_AIRPORT;
-  const { isNarrow } = useCompactLayout();
+  const { isNarrow, isStacked } = useCompactLayout();
   const clockTime = formatClockTime(convertToLocalDateTime(nowMs, tz), use24h);
   const localTime = `${clockTime} ${getTimeZoneAbbreviation(tz, nowMs)}`;
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
       <IslandScene seaHeight={HEADER_OVERLAP - spacing.xs} />
       <View style={styles.topRow}>
-        <Text
-          variant="overline"
-          color="onHeroSecondary"
-          style={styles.codes}
-        >{`${code} · ${icao} · ${city}, ${region}`}</Text>
+        <Text variant="overline" color="onHeroSecondary" style={styles.codes}>
+          {isStacked ? `${code} · ${icao}` : `${code} · ${icao} · ${city}, ${region}`}
+        </Text>
         <IconButton
           icon={Settings}
           color="onHero"
@@ -46,7 +44,13 @@ export function HomeHeader(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       </View>
-      <Text variant="largeTitle" color="onHero" role="heading" style={styles.name}>
+      <Text
+        variant="largeTitle"
+        color="onHero"
+        role="heading"
+        maxFontSizeMultiplier={1.2}
+        style={styles.name}
+      >
         {name}
       </Text>
       <View style={styles.chips}>

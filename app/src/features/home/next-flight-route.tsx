@@ -8,15 +8,24 @@ import { isArrivalTimeOutdated } from '../../components/flights/flight-status-la
 import { RouteProgress } from '../../components/flights/route-progress';
 import { Text } from '../../components/text';
 import { useSettings } from '../../database/use-settings';
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { spacing } from '../../theme/metrics';
 
 function EndpointTime({ leg, side }: { leg: FlightLeg; side: LegSide }): ReactElement {
   const { use24h } = useSettings();
+  const { isNarrow } = useCompactLayout();
+  const isDestination = side === 'destination';
   const times = getEndpointTimes(leg, side);
-  const isOutdated = side === 'destination' && isArrivalTimeOutdated(leg);
+  const isOutdated = isDestination && isArrivalTimeOutdated(leg);
   const isChanged = times?.replacedSchedule !== undefined;
   return (
-    <View style={[styles.time, side === 'destination' && styles.destinationTime]}>
+    <View
+      style={
+        isNarrow
+          ? [styles.time, isDestination && styles.destinationColumn]
+          : [styles.time, styles.timeRow, isDestination && styles.destinationRow]
+      }
+    >
       {times && (
         <Text
           weight={isChanged ? 'semibold' : 'regular'}
@@ -58,14 +67,9 @@ export function NextFlightRoute({ leg, nowMs }: { leg: FlightLeg; nowMs: number 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  time: {
-    flex: 1,
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 6,
-  },
-  destinationTime: { flexDirection: 'row-reverse' },
+  time: { flex: 1, alignSelf: 'flex-start' },
+  timeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  destinationRow: { flexDirection: 'row-reverse' },
+  destinationColumn: { alignItems: 'flex-end' },
   replacedTime: { textDecorationLine: 'line-through' },
 });

@@ -55,7 +55,7 @@ interface TrackerPanelProps {
 
 export function TrackerPanel({ leg, tracking, statusContext }: TrackerPanelProps): ReactElement {
   const { useMetricUnits } = useSettings();
-  const { isNarrow } = useCompactLayout();
+  const { isNarrow, isStacked } = useCompactLayout();
   const openUrl = useOpenUrl();
   const { origin, destination } = leg;
   const position = tracking.kind === 'located' ? tracking.position : undefined;
@@ -67,16 +67,16 @@ export function TrackerPanel({ leg, tracking, statusContext }: TrackerPanelProps
 
   return (
     <>
-      <View accessible style={styles.row}>
+      <View accessible style={!isStacked && styles.row}>
         {!isNarrow && <AirlineBadge airlineCode={getAirlineCode(leg.number)} />}
-        <View style={styles.title}>
+        <View style={!isStacked && styles.title}>
           <Text variant="headline">{formatFlightTitle(leg)}</Text>
           <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
         </View>
         {arrivalTimes && (
-          <View style={styles.arrival}>
+          <View style={isStacked ? styles.row : styles.arrival}>
             <ClockTime localDateTime={arrivalTimes.latest} variant="title" color={arrivalTimes.color} />
             <Text variant="caption" color="textSecondary">
               {formatArrivalCaption(leg, arrivalTimes.zoneAbbreviation, statusContext)}

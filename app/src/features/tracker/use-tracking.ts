@@ -54,7 +54,7 @@ export function useTracking(leg: FlightLeg, nowMs: number): Tracking {
   return {
     kind: 'unavailable',
     reason: hasLeft
-      ? 'The aircraft is out of coverage, which is usual over the ocean. It should appear nearer to land.'
+      ? 'It’s out of coverage, as usual over the ocean. It should appear near land.'
       : `It may not have left ${leg.origin.city} yet, or is out of coverage over the ocean.`,
   };
 }
