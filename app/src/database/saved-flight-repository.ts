@@ -62,7 +62,7 @@ function convertSegmentToLeg(segment: FlightSegment): FlightLeg {
 
 /** During a longer layover the traveler leaves the airport, and needs reminders again. */
 function isShortConnection(inbound: FlightSegment, outbound: FlightSegment): boolean {
-  if (inbound.tripId !== outbound.tripId || !isConnection(inbound, outbound)) return false;
+  if (!isConnection(inbound, outbound)) return false;
   const layoverMs = getDepartureMs(outbound) - getArrivalMs(inbound);
   return layoverMs >= 0 && layoverMs <= MAX_LAYOVER_MS;
 }
@@ -74,13 +74,19 @@ export function listTripFlights(database: Database): TripFlight[] {
     .from(flightSegments)
     .innerJoin(trips, eq(flightSegments.tripId, trips.id))
     .all();
+  const segmentsByTripId = new Map<string, FlightSegment[]>();
+  for (const { segment, trip } of rows) {
+    segmentsByTripId.set(trip.id, [...(segmentsByTripId.get(trip.id) ?? []), segment]);
+  }
   return rows
     .map(({ segment, trip }) => ({
       trip,
       leg: convertSegmentToLeg(segment),
       departureMs: getDepartureMs(segment),
       segment,
-      isConnection: rows.some((row) => isShortConnection(row.segment, segment)),
+      isConnection: (segmentsByTripId.get(trip.id) ?? []).some((inbound) =>
+        isShortConnection(inbound, segment),
+      ),
     }))
     .sort((first, second) => first.departureMs - second.departureMs);
 }
