@@ -41,10 +41,12 @@ function convertRowToCity(row: string, regions: CityFile['regions']): IndexedCit
 export function searchCities(searchText: string, limit: number): City[] {
   const { cities, regions } = loadFile();
   indexedCities ??= cities.map((row) => convertRowToCity(row, regions));
-  const matches = new Set([
-    ...searchRows(indexedCities, { searchText, limit, getIndexKey: (row) => row.nameKey }),
-    ...searchRows(indexedCities, { searchText, limit, getIndexKey: (row) => row.nameAndRegionKey }),
-  ]);
+  const options = { searchText, limit };
+  const allMatches = searchRows(indexedCities, { ...options, getIndexKey: (row) => row.nameAndRegionKey });
+  // Below the limit, `allMatches` contains every name match, which saves a second pass over the table.
+  const candidates = allMatches.length < limit ? allMatches : indexedCities;
+  const nameMatches = searchRows(candidates, { ...options, getIndexKey: (row) => row.nameKey });
+  const matches = new Set([...nameMatches, ...allMatches]);
   return [...matches].slice(0, limit).map((row) => row.city);
 }
 

@@ -1,6 +1,18 @@
-import { createIndexKey, createSearchKey } from '../text';
+import { createIndexKey, createSearchKey, searchRows } from '../text';
 import { getAirlineCode, parseFlightNumber } from './flight-number';
 import type { Flight } from './flight-schemas';
+
+/** A flight keeps its identity between keystrokes, so its text is normalized once. */
+const indexKeysByFlight = new WeakMap<Flight, string>();
+
+function getIndexKey(flight: Flight): string {
+  let indexKey = indexKeysByFlight.get(flight);
+  if (indexKey === undefined) {
+    indexKey = createIndexKey([flight.otherCity, flight.otherCode, flight.airline]);
+    indexKeysByFlight.set(flight, indexKey);
+  }
+  return indexKey;
+}
 
 /** Filters by flight number, codeshare, flight digits, city, airport code or airline. Each matches by prefix. */
 export function searchFlights(flights: Flight[], searchText: string): Flight[] {
@@ -14,12 +26,10 @@ export function searchFlights(flights: Flight[], searchText: string): Flight[] {
     return flightNumber.startsWith(numberPrefix) || digits.startsWith(numberPrefix);
   }
 
-  function matchesName(flight: Flight): boolean {
-    const indexKey = createIndexKey([flight.otherCity, flight.otherCode, flight.airline]);
-    return searchKey.split(' ').every((word) => indexKey.includes(` ${word}`));
-  }
+  const nameMatches = new Set(searchRows(flights, { searchText, limit: Infinity, getIndexKey }));
 
   return flights.filter(
-    (flight) => [flight.number, ...(flight.codeshares ?? [])].some(matchesNumber) || matchesName(flight),
+    (flight) =>
+      nameMatches.has(flight) || matchesNumber(flight.number) || flight.codeshares?.some(matchesNumber),
   );
 }
