@@ -28,20 +28,15 @@ export function getRetimedSegment(segment: FlightSegment, leg: FlightLeg): Fligh
   return { ...segment, depart, departTimeZone, arrive, arriveTimeZone };
 }
 
-/**
- * For a segment that the feed does not list on its date: returns it with the schedule of the one of `legs` that flies
- * its route nearest to the saved time.
- */
-export function getMovedSegment(segment: FlightSegment, legs: FlightLeg[]): FlightSegment | undefined {
-  const getShiftMs = (candidate: FlightSegment) =>
-    Math.abs(getDepartureMs(candidate) - getDepartureMs(segment));
+function getScheduleShiftMs(segment: FlightSegment, { origin, destination }: FlightLeg): number {
+  if (origin.scheduled) return Math.abs(Date.parse(origin.scheduled) - getDepartureMs(segment));
+  if (destination.scheduled) return Math.abs(Date.parse(destination.scheduled) - getArrivalMs(segment));
+  return Number.MAX_SAFE_INTEGER;
+}
+
+/** Returns the one of `legs` that flies the segment's route nearest to its saved time. */
+export function findNearestLeg(segment: FlightSegment, legs: FlightLeg[]): FlightLeg | undefined {
   return legs
-    .filter(
-      ({ origin, destination, status }) =>
-        origin.airportCode === segment.from &&
-        destination.airportCode === segment.to &&
-        status !== 'cancelled',
-    )
-    .flatMap((leg) => getRetimedSegment(segment, leg) ?? [])
-    .sort((first, second) => getShiftMs(first) - getShiftMs(second))[0];
+    .filter((leg) => leg.origin.airportCode === segment.from && leg.destination.airportCode === segment.to)
+    .sort((first, second) => getScheduleShiftMs(segment, first) - getScheduleShiftMs(segment, second))[0];
 }

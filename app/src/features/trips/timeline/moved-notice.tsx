@@ -2,8 +2,9 @@ import type { FlightLeg } from '@airport/domain/flights';
 import { addDays, formatDate } from '@airport/domain/time';
 import {
   type FlightSegment,
+  findNearestLeg,
   formatZonedDateTime,
-  getMovedSegment,
+  getRetimedSegment,
   getSegmentFlightKey,
 } from '@airport/domain/trips';
 import type { ReactElement } from 'react';
@@ -12,9 +13,9 @@ import { useFlightLookupQuery } from '../../../api/use-flight-lookup-query';
 import { useSettings } from '../../../database/use-settings';
 import { ScheduleChangeNotice } from './schedule-change-notice';
 
-function useLegsOnDate(flightNumber: string, departureDate: string): FlightLeg[] {
+function useOperatingLegs(flightNumber: string, departureDate: string): FlightLeg[] {
   const query = useFlightLookupQuery({ flightNumber, departureDate }, { isSilent: true, isPolling: false });
-  return query.data?.legs ?? [];
+  return query.data?.legs.filter((leg) => leg.status !== 'cancelled') ?? [];
 }
 
 /**
@@ -24,9 +25,10 @@ function useLegsOnDate(flightNumber: string, departureDate: string): FlightLeg[]
 export function MovedNotice({ segment }: { segment: FlightSegment }): ReactElement | null {
   const { use24h } = useSettings();
   const { flightNumber, departureDate } = getSegmentFlightKey(segment);
-  const previousDayLegs = useLegsOnDate(flightNumber, addDays(departureDate, -1));
-  const nextDayLegs = useLegsOnDate(flightNumber, addDays(departureDate, 1));
-  const movedSegment = getMovedSegment(segment, [...previousDayLegs, ...nextDayLegs]);
+  const previousDayLegs = useOperatingLegs(flightNumber, addDays(departureDate, -1));
+  const nextDayLegs = useOperatingLegs(flightNumber, addDays(departureDate, 1));
+  const nearestLeg = findNearestLeg(segment, [...previousDayLegs, ...nextDayLegs]);
+  const movedSegment = nearestLeg && getRetimedSegment(segment, nearestLeg);
   if (!movedSegment) return null;
 
   const savedDateText = formatDate(departureDate, 'monthDay');
