@@ -134,7 +134,7 @@ test('flight listed on another date', async ({ page, stubApi, captureScreen }) =
   await pickValue(page, 'Departure date', '2027-01-15');
   await getButton(page, 'Save').click();
   await getButton(page, 'Done').click();
-  await expect(page.getByText(/^Not listed on Jan 15/)).toBeVisible();
+  await expect(page.getByText(/isn’t listed on Jan 15/)).toBeVisible();
   await captureScreen('trip-moved');
 });
 

@@ -11,6 +11,7 @@ import {
   pickAirport,
   pickValue,
   readStoredTrips,
+  renderTripDetail,
   renderTrips,
   saveEditor,
   typeText,
@@ -95,6 +96,18 @@ it('extends a trip that began as a flight to cover the return', async () => {
   await saveEditor();
 
   expect(await readStoredTrips(device)).toMatchObject([{ startDate: '2027-01-10', endDate: '2027-01-17' }]);
+});
+
+it('offers no return after a flight on the trip’s last day', async () => {
+  const trip = buildTrip({ startDate: '2027-01-03', endDate: '2027-01-10' });
+  await renderTripDetail(trip, { apiClient: createLookupApiClient([buildLeg()]) });
+  await press('Add flight');
+  await enterFlight('AA943', '2027-01-10');
+
+  await saveEditor();
+
+  expect(screen.getByText('Flight added')).toBeOnTheScreen();
+  expect(screen.queryByText('Add return')).not.toBeOnTheScreen();
 });
 
 it('prefills a connecting flight with the airport and the day of the landing', async () => {

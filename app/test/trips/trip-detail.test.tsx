@@ -62,6 +62,16 @@ describe('a saved flight', () => {
     ]);
   });
 
+  it('shows the status of the nearest flight when its number flies the route twice that day', async () => {
+    const earlyLeg = buildLeg({ origin: { gate: 'D1', scheduled: '2027-01-10T11:00:00Z' } });
+    const savedLeg = buildLeg({ id: `${earlyLeg.id}-2`, rotation: 2, origin: { gate: 'D4' } });
+    const apiClient = createLookupApiClient([earlyLeg, savedLeg]);
+
+    await renderTripDetail(WINTER_TRIP, { apiClient, now: BEFORE_DEPARTURE });
+
+    expect(screen.getByText('Gate D4 · 2 h 40 min')).toBeOnTheScreen();
+  });
+
   it('warns when a delay leaves under 45 minutes to connect', async () => {
     const connection = {
       number: '9K8621',
@@ -131,7 +141,7 @@ describe('a saved flight that the feed lists only on the previous day', () => {
   it('says when it is listed', async () => {
     await renderMovedFlight();
 
-    expect(screen.getByText(/^Not listed on Jan 10, but on Jan 9, 6:00 PM EST/)).toBeOnTheScreen();
+    expect(screen.getByText(/isn’t listed on Jan 10, but is on Jan 9, 6:00 PM EST/)).toBeOnTheScreen();
   });
 
   it('moves to that day on "Update trip", and the trip covers it', async () => {

@@ -28,6 +28,11 @@ function groupJourneys(flights: FlightSegment[]): FlightSegment[][] {
   return journeys;
 }
 
+/** False on a one-day trip, whose last day is also its first. */
+export function departsOnLastDay(trip: TripWithItems, flight: FlightSegment): boolean {
+  return trip.startDate < trip.endDate && flight.depart.slice(0, 10) >= trip.endDate;
+}
+
 interface TripDestination {
   airport: AirportFieldValue;
   arrivalFlight?: FlightSegment;
@@ -42,8 +47,7 @@ export function findTripDestination(trip: TripWithItems): TripDestination {
   if (!firstFlight || !arrivalFlight) {
     return { airport: { code: HOME_AIRPORT.code, city: HOME_AIRPORT.city, timeZone: HOME_AIRPORT.tz } };
   }
-  const isFlightHome = trip.startDate < trip.endDate && firstFlight.depart.slice(0, 10) >= trip.endDate;
-  return isFlightHome
+  return departsOnLastDay(trip, firstFlight)
     ? { airport: convertSegmentToForm(firstFlight).origin, departureFlight: firstFlight }
     : {
         airport: convertSegmentToForm(arrivalFlight).destination,

@@ -48,9 +48,8 @@ export function formatDateRange({ startDate, endDate }: DateRange, todayDate?: s
   return `${startText} – ${endText}${yearText}`;
 }
 
-/** Returns "7 nights", "1 night" or "Day trip". */
+/** Returns "7 nights" or "1 night". */
 export function formatNightCount({ startDate, endDate }: DateRange): string {
   const nightCount = getDaysBetween(startDate, endDate);
-  if (nightCount === 0) return 'Day trip';
   return nightCount === 1 ? '1 night' : `${nightCount} nights`;
 }

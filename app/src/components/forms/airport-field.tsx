@@ -1,6 +1,7 @@
 import type { Airport } from '@airport/domain/airports';
 import { type ReactElement, useState } from 'react';
 
+import { useCompactLayout } from '../../hooks/use-compact-layout';
 import { AirportSearchModal } from './airport-search-modal';
 import { PickerField } from './picker-field';
 
@@ -14,12 +15,14 @@ interface AirportFieldProps {
 
 export function AirportField({ label, value, hasError, onChange }: AirportFieldProps): ReactElement {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const { isNarrow } = useCompactLayout();
+  const separator = isNarrow ? '\n' : ' · ';
 
   return (
     <>
       <PickerField
         label={label}
-        valueText={value.code ? `${value.code} · ${value.city}` : undefined}
+        valueText={value.code ? `${value.code}${separator}${value.city}` : undefined}
         placeholder="Choose airport"
         hasError={hasError}
         onPress={() => setIsSearchOpen(true)}

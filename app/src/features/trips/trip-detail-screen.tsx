@@ -56,15 +56,18 @@ function TripDetail({ trip }: { trip: TripWithItems }): ReactElement {
     navigation.navigate(editorRoute, { tripId: trip.id });
   }
 
+  const dateText = formatDateRange(trip, todayDate);
   const header = (
     <View style={styles.header}>
       <View>
         <Text variant="largeTitle" role="heading" style={styles.title}>
           {trip.name}
         </Text>
-        <Text color="textSecondary">{`${formatDateRange(trip, todayDate)} · ${formatNightCount(trip)}`}</Text>
+        <Text color="textSecondary">
+          {trip.startDate === trip.endDate ? dateText : `${dateText} · ${formatNightCount(trip)}`}
+        </Text>
       </View>
-      <TripPackingCard tripId={trip.id} />
+      {getTripPhase(trip, todayDate) !== 'past' && <TripPackingCard tripId={trip.id} />}
       {visibleEvents.length < events.length && (
         <View style={styles.earlierButton}>
           <TextButton label="Show earlier days" onPress={() => setCollapsedKeys([])} />

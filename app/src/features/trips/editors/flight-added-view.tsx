@@ -1,6 +1,7 @@
 import {
   createConnectionForm,
   createReturnForm,
+  departsOnLastDay,
   type FlightFormValues,
   type FlightSegment,
   formatSegmentTitle,
@@ -21,11 +22,11 @@ import { useTrip } from '../trip-hooks';
 interface FlightAddedViewProps {
   flight: FlightSegment;
   /** False when the editor was opened from the trip, to which Done returns. */
-  offersTrip: boolean;
+  isTripImplicit: boolean;
   onAddNext: (initialValues: Partial<FlightFormValues>) => void;
 }
 
-export function FlightAddedView({ flight, offersTrip, onAddNext }: FlightAddedViewProps): ReactElement {
+export function FlightAddedView({ flight, isTripImplicit, onAddNext }: FlightAddedViewProps): ReactElement {
   const navigation = useNavigation();
   const openInCurrentTab = useOpenInCurrentTab();
   const trip = useTrip(flight.tripId);
@@ -40,7 +41,9 @@ export function FlightAddedView({ flight, offersTrip, onAddNext }: FlightAddedVi
   }, [navigation]);
 
   if (!trip) return <GoBack />;
-  const isFlightHome = sortByDeparture(trip.flights)[0]?.from === flight.to;
+  // The last day of a trip that began as a flight is only that of its latest flight.
+  const leavesOnLastDay = !isTripImplicit && departsOnLastDay(trip, flight);
+  const isFlightHome = leavesOnLastDay || sortByDeparture(trip.flights)[0]?.from === flight.to;
   return (
     <ScrollScreen>
       <StateView
@@ -57,7 +60,7 @@ export function FlightAddedView({ flight, offersTrip, onAddNext }: FlightAddedVi
           variant="secondary"
           onPress={() => onAddNext(createConnectionForm(flight))}
         />
-        {offersTrip && (
+        {isTripImplicit && (
           <TextButton label="View trip" onPress={() => openInCurrentTab('TripDetail', { tripId: trip.id })} />
         )}
       </StateView>

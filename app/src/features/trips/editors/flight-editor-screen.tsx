@@ -86,7 +86,7 @@ export function FlightEditorScreen({ navigation, route }: ScreenProps<'FlightEdi
     return (
       <FlightAddedView
         flight={addedFlight}
-        offersTrip={isTripImplicit}
+        isTripImplicit={isTripImplicit}
         onAddNext={(initialValues) => startNextFlight(addedFlight.tripId, initialValues)}
       />
     );

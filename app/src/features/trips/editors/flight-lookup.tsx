@@ -17,6 +17,7 @@ import { Notice } from '../../../components/notice';
 import { SectionHeader } from '../../../components/section-header';
 import { SkeletonRows } from '../../../components/skeleton-rows';
 import { useSettings } from '../../../database/use-settings';
+import { useCompactLayout } from '../../../hooks/use-compact-layout';
 
 interface LegOptionProps {
   leg: FlightLeg;
@@ -26,6 +27,7 @@ interface LegOptionProps {
 
 function LegOption({ leg, values, onSelect }: LegOptionProps): ReactElement {
   const { use24h } = useSettings();
+  const { isNarrow } = useCompactLayout();
   const segment = convertLegToSegment(leg);
   const isSelected =
     leg.origin.airportCode === values.origin.code &&
@@ -40,7 +42,7 @@ function LegOption({ leg, values, onSelect }: LegOptionProps): ReactElement {
       aria-checked={isSelected}
       title={`${leg.origin.city} to ${leg.destination.city}`}
       subtitle={timesText}
-      leading={<AirlineBadge airlineCode={getAirlineCode(leg.number)} />}
+      leading={isNarrow ? undefined : <AirlineBadge airlineCode={getAirlineCode(leg.number)} />}
       trailing={
         <Icon
           icon={isSelected ? CircleCheck : Circle}

@@ -79,7 +79,7 @@ function TripEditor({ tripId, trip }: { tripId: string; trip: TripWithItems | nu
         control={form.control}
         name="name"
         label="Trip name"
-        placeholder="Summer in St. Thomas"
+        placeholder="Like Summer in St. Thomas"
         autoCapitalize="sentences"
         autoFocus={!trip}
         returnKeyType="done"

@@ -35,7 +35,7 @@ export function MovedNotice({ segment }: { segment: FlightSegment }): ReactEleme
   const listedTimeText = formatZonedDateTime(movedSegment.depart, movedSegment.departTimeZone, use24h);
   return (
     <ScheduleChangeNotice
-      message={`Not listed on ${savedDateText}, but on ${listedTimeText}. Ask your airline if it has moved.`}
+      message={`This flight isn’t listed on ${savedDateText}, but is on ${listedTimeText}. Check with your airline.`}
       updatedSegment={movedSegment}
     />
   );
