@@ -32,6 +32,6 @@ export function typeAmount(text: string) {
 
 /** Searches the open currency picker, and presses the row of `currencyName`. */
 export async function pickCurrency(searchText: string, currencyName: string) {
-  fireEvent.changeText(screen.getByLabelText('Currency, code or country'), searchText);
+  fireEvent.changeText(screen.getByLabelText('Currency or country'), searchText);
   await press(currencyName);
 }

@@ -11,6 +11,8 @@ const CURRENCY_SYMBOL_PATTERN = /^[A-Z]{0,3}(?!¢)\p{Sc}|[A-Z]{2}\$$|(?!¢)\p{Sc
 const CURRENCY_CODE_PATTERN = /^[A-Z]{3}|[A-Z]{3}$/;
 /** Groups of three digits, or India's groups of two before a last group of three, all with the same separator. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([., '])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
+/** One separator before exactly three digits. */
+const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d*[.,]\d{3}$/;
 
 /** The decimal keypad of an Arabic or Persian phone types these. Both digit ranges start at a multiple of 16. */
 function convertArabicNumerals(text: string): string {
@@ -41,7 +43,7 @@ function splitAtDecimalSeparator(numberText: string, decimalSeparator: DecimalSe
   // "1,234" can be read both ways, so the device decides. "1,234,567" cannot.
   const isRepeated = numberText.indexOf(separator) !== separatorIndex;
   const isGroupSeparator =
-    isRepeated || (separator !== decimalSeparator && GROUPED_INTEGER_PATTERN.test(numberText));
+    isRepeated || (separator !== decimalSeparator && AMBIGUOUS_NUMBER_PATTERN.test(numberText));
   return isGroupSeparator
     ? [numberText, '']
     : [numberText.slice(0, separatorIndex), numberText.slice(separatorIndex + 1)];
@@ -60,9 +62,4 @@ export function validateAmount(text: string, decimalSeparator: DecimalSeparator)
 
   const amount = Number(`0${integerText.replace(/\D/g, '')}.${fractionText}`);
   return amount > MAX_AMOUNT ? { amount: null, error: 'tooLarge' } : { amount, error: null };
-}
-
-/** Returns null for anything but an amount from 0 to `MAX_AMOUNT`. */
-export function parseAmount(text: string, decimalSeparator: DecimalSeparator): number | null {
-  return validateAmount(text, decimalSeparator).amount;
 }

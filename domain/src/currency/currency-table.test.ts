@@ -24,3 +24,11 @@ it('names the country that matched', () => {
 it.each(['ANG', 'XAU', 'USN'])('omits %s, which no country pays with', (code) => {
   expect(listCurrencies().map((currency) => currency.code)).not.toContain(code);
 });
+
+it('lists currencies by name', () => {
+  expect(
+    listCurrencies()
+      .slice(0, 3)
+      .map((currency) => currency.code),
+  ).toEqual(['AFN', 'ALL', 'DZD']);
+});

@@ -36,9 +36,11 @@ export function getDecimalCount(currencyCode: string): number {
   return findCurrency(currencyCode)?.decimalCount ?? 2;
 }
 
-/** Returns every country's currency, by code. */
+/** Returns every country's currency, by name. */
 export function listCurrencies(): Currency[] {
-  return [...loadRows()].sort((first, second) => (first.code < second.code ? -1 : 1));
+  return [...loadRows()].sort((first, second) =>
+    first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1,
+  );
 }
 
 /** Matches by word prefix. An exact code comes first, then matches of code or name, then matches of a country. */

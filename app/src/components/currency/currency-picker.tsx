@@ -56,7 +56,7 @@ export function CurrencyPicker({
   return (
     <SearchModal
       title={title}
-      placeholder="Currency, code or country"
+      placeholder="Currency or country"
       searchRows={searchRows}
       getRowKey={({ currency, sectionTitle = 'Matches' }) => `${sectionTitle}/${currency.code}`}
       getSectionTitle={(row) => row.sectionTitle}
