@@ -45,3 +45,12 @@ test('deletes a swiped item and restores it on Undo', async ({ page }) => {
 
   await expect(page.getByRole('checkbox', { checked: false })).toHaveText(['Hat', 'Fins', 'Mask']);
 });
+
+test('scrolls to an item that is added below the visible rows', async ({ page }) => {
+  await addPackingItems(
+    page,
+    Array.from({ length: 30 }, (_value, index) => `Item ${index + 1}`),
+  );
+
+  await expect(page.getByRole('checkbox', { name: 'Item 30' })).toBeInViewport();
+});

@@ -31,6 +31,7 @@ type ListProps<Row> = Pick<
   | 'onEndReached'
   | 'onEndReachedThreshold'
   | 'onScrollBeginDrag'
+  | 'onViewableItemsChanged'
 >;
 
 interface ReorderableRowsProps<Row> extends RowCallbacks<Row>, ListProps<Row> {

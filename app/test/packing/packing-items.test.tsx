@@ -20,6 +20,14 @@ describe('adding', () => {
     expect(getItemTexts()).toEqual(['Hat', 'Fins', 'Mask']);
   });
 
+  it('confirms a paste that ends too far away to scroll to', async () => {
+    await renderPackingList([]);
+
+    await submitDraft(createItemTexts(60).join('\n'));
+
+    expect(screen.getByText('Added 60 items at the end')).toBeOnTheScreen();
+  });
+
   it('configures the field to keep line breaks and to submit without blurring', async () => {
     await renderPackingList([]);
 

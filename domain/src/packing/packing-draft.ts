@@ -13,6 +13,10 @@ export interface ParsedPackingDraft {
   errorMessage?: string;
 }
 
+export function formatItemCount(itemCount: number): string {
+  return itemCount === 1 ? '1 item' : `${itemCount} items`;
+}
+
 /** Returns the non-blank lines of `draftText`, without list markers. */
 export function splitPackingDraft(draftText: string): string[] {
   return draftText

@@ -13,9 +13,9 @@ import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { TextInput } from '../../components/text-input';
 import { Touchable } from '../../components/touchable';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { radii, SCREEN_MARGIN, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
-import { useDiscardConfirmation } from './use-discard-confirmation';
 
 const FIELD_HEIGHT = 48;
 
@@ -35,7 +35,11 @@ export function AddItemField({ itemCount, onAdd }: AddItemFieldProps): ReactElem
   const [errorMessage, setErrorMessage] = useState<string>();
   const lineCount = splitPackingDraft(draftText).length;
   const hint = getHint(itemCount, lineCount);
-  useDiscardConfirmation(lineCount > 0);
+  useDiscardConfirmation(lineCount > 0, {
+    title: 'Discard what you typed?',
+    message: 'It hasn’t been added to the list.',
+    cancelLabel: 'Keep typing',
+  });
 
   function submitDraft(): void {
     inputRef.current?.focus();

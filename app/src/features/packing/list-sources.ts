@@ -1,4 +1,4 @@
-import { PACKING_TEMPLATES, type PackingTemplate } from '@airport/domain/packing';
+import { formatItemCount, PACKING_TEMPLATES, type PackingTemplate } from '@airport/domain/packing';
 import type { LucideIcon } from 'lucide-react-native';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Copy from 'lucide-react-native/icons/copy';
@@ -24,10 +24,6 @@ const TEMPLATE_ICONS: Record<PackingTemplate['id'], LucideIcon> = {
   sailing: Sailboat,
   business: BriefcaseBusiness,
 };
-
-function formatItemCount(itemCount: number): string {
-  return itemCount === 1 ? '1 item' : `${itemCount} items`;
-}
 
 export const EMPTY_SOURCE: ListSource = {
   id: 'empty',

@@ -1,8 +1,8 @@
-import type { PackingItem } from '@airport/domain/packing';
+import { formatItemCount, type PackingItem } from '@airport/domain/packing';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListX from 'lucide-react-native/icons/list-x';
-import { type ReactElement, useCallback, useRef } from 'react';
-import { type FlatList, StyleSheet } from 'react-native';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/button';
@@ -11,15 +11,17 @@ import { ReorderableRows } from '../../components/reorderable-rows';
 import { screenStyles, ScrollScreen } from '../../components/screen';
 import { StateView } from '../../components/state-view';
 import { Text } from '../../components/text';
+import { showToast } from '../../components/toast';
 import { useDatabaseQuery } from '../../database/database-hooks';
 import { findPackingList, listPackingItems } from '../../database/packing-repository';
 import type { ScreenProps } from '../../navigation/route-types';
 import { spacing } from '../../theme/metrics';
-import { AddItemField } from './add-item-field';
+import { ADD_FIELD_CLEARANCE, AddItemField } from './add-item-field';
 import { PackingItemRow } from './packing-item-row';
 import { PackingListMenu } from './packing-list-menu';
 import { PackingSummaryCard } from './packing-summary-card';
 import { usePackingItemActions } from './use-packing-item-actions';
+import { useScrollToEnd } from './use-scroll-to-end';
 
 export function PackingListScreen({ navigation, route }: ScreenProps<'PackingList'>): ReactElement {
   const { listId } = route.params;
@@ -28,8 +30,7 @@ export function PackingListScreen({ navigation, route }: ScreenProps<'PackingLis
     items: listPackingItems(database, listId),
   }));
   const { addItems, toggleItem, moveItem, deleteItem, uncheckAllItems } = usePackingItemActions(listId);
-  const listRef = useRef<FlatList<PackingItem>>(null);
-  const isScrollPendingRef = useRef(false);
+  const { listProps, requestScrollToEnd } = useScrollToEnd();
 
   const renderItem = useCallback(
     (item: PackingItem, interactionProps: RowInteractionProps) => (
@@ -43,17 +44,14 @@ export function PackingListScreen({ navigation, route }: ScreenProps<'PackingLis
   );
 
   function appendItems(texts: string[]): boolean {
-    isScrollPendingRef.current = addItems(texts);
-    return isScrollPendingRef.current;
-  }
-
-  // A virtualized list grows in batches, so this repeats until the end is reached or the user scrolls.
-  function scrollToAppendedItems(_contentWidth: number, contentHeight: number): void {
-    if (isScrollPendingRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
-  }
-
-  function cancelPendingScroll(): void {
-    isScrollPendingRef.current = false;
+    if (!addItems(texts)) return false;
+    if (!requestScrollToEnd(items.length + texts.length)) {
+      showToast({
+        message: `Added ${formatItemCount(texts.length)} at the end`,
+        bottomClearance: ADD_FIELD_CLEARANCE,
+      });
+    }
+    return true;
   }
 
   if (!list) {
@@ -70,17 +68,13 @@ export function PackingListScreen({ navigation, route }: ScreenProps<'PackingLis
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={screenStyles.fill}>
       <ReorderableRows
-        ref={listRef}
+        {...listProps}
         rows={items}
         getRowTitle={(item) => item.text}
         renderContent={renderItem}
         onMove={moveItem}
         onDelete={deleteItem}
         onEdit={editItem}
-        onContentSizeChange={scrollToAppendedItems}
-        onEndReached={cancelPendingScroll}
-        onEndReachedThreshold={0.1}
-        onScrollBeginDrag={cancelPendingScroll}
         ListHeaderComponent={
           hasItems ? <PackingSummaryCard list={list} onUncheckAll={uncheckAllItems} /> : null
         }
@@ -94,7 +88,7 @@ export function PackingListScreen({ navigation, route }: ScreenProps<'PackingLis
         ListFooterComponent={
           hasItems ? (
             <Text variant="caption" color="textSecondary" align="center" aria-hidden style={styles.footer}>
-              Hold to move, swipe to delete, tap the dots to edit.
+              Hold to move, swipe to delete, tap&nbsp;the&nbsp;dots&nbsp;to&nbsp;edit.
             </Text>
           ) : null
         }

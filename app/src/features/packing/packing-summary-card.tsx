@@ -24,7 +24,7 @@ export function PackingSummaryCard({ list, onUncheckAll }: PackingSummaryCardPro
       {!isStacked && <PackingProgressRing counts={list} size={56} />}
       <View style={styles.fill}>
         <Text variant="title">{formatPackingProgress(list)}</Text>
-        <View style={styles.details}>
+        <View style={[styles.details, !isStacked && styles.overlappingDetails]}>
           {list.tripName && <Icon icon={Link2} size={14} />}
           <Text color="textSecondary" numberOfLines={1} style={styles.fill}>
             {list.tripName ?? (remainingCount > 0 ? `${remainingCount} to go` : 'Ready')}
@@ -46,12 +46,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   fill: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: MIN_TOUCH_SIZE },
   // The button's touch target overlaps the title and the card's padding, so the two lines stay close.
-  details: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: MIN_TOUCH_SIZE,
-    marginVertical: -10,
-  },
+  overlappingDetails: { marginVertical: -10 },
 });
