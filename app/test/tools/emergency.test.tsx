@@ -37,6 +37,14 @@ it('shows the number to copy when the device cannot dial', async () => {
   expect(services.sharing.copyText).toHaveBeenCalledWith('(800) 222-1222');
 });
 
+it('opens a text message to 911', async () => {
+  const { services } = await renderTool('Emergency');
+
+  await press('Can’t talk? Text 911');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith('sms:911');
+});
+
 it('has no ad', async () => {
   await renderTool('Emergency');
 

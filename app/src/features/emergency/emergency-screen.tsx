@@ -1,6 +1,7 @@
 import Hospital from 'lucide-react-native/icons/hospital';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Navigation from 'lucide-react-native/icons/navigation';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
 
 import { RowGroup } from '../../components/card';
@@ -12,7 +13,12 @@ import { SectionHeader } from '../../components/section-header';
 import { createMapsUrl } from '../../platform/maps-url';
 import { useOpenUrl } from '../../platform/use-open-url';
 import { EmergencyCallCard } from './emergency-call-card';
-import { EMERGENCY_SERVICES, HOSPITAL, OTHER_HELP_NUMBERS } from './emergency-contacts';
+import {
+  EMERGENCY_SERVICES,
+  GENERAL_EMERGENCY_NUMBER,
+  HOSPITAL,
+  OTHER_HELP_NUMBERS,
+} from './emergency-contacts';
 import { EmergencyNumberRow } from './emergency-number-row';
 
 export function EmergencyScreen(): ReactElement {
@@ -32,9 +38,10 @@ export function EmergencyScreen(): ReactElement {
         ))}
         <ListRow
           title="Can’t talk? Text 911"
-          subtitle="Send a plain text in English with where you are and what you need. Works on Viya, Liberty and T-Mobile. Call if you can."
+          subtitle="Write in English where you are and what you need. Works on Viya, Liberty and T-Mobile. Call if you can."
           leading={<IconBadge icon={MessageSquareText} tone="neutral" />}
-          accessible
+          trailing={<Icon icon={SquarePen} color="accent" />}
+          onPress={() => openUrl(`sms:${GENERAL_EMERGENCY_NUMBER}`)}
         />
       </RowGroup>
       <SectionHeader title="Hospital and emergency room" />
