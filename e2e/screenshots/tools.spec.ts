@@ -7,6 +7,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../harness/fixtures';
 
 const TOAST_TIMEOUT_MS = 7000;
+const TOAST_TRANSITION_MS = 600;
 const SERVER_ERROR = { status: 503, json: { error: { code: 'unavailable', message: 'Provider failed' } } };
 const BACKUP_TEXT = readFileSync(path.join(__dirname, '../../app/test/tools/backup-v1.json'), 'utf8');
 
@@ -17,7 +18,7 @@ async function openTool(page: Page, name: string): Promise<void> {
 
 async function pickCurrency(page: Page, side: 'from' | 'to', currencyName: string): Promise<void> {
   await page.getByLabel(`Convert ${side}`).click();
-  await page.getByLabel('Currency, code or country').fill(currencyName);
+  await page.getByLabel('Currency or country').fill(currencyName);
   await page.getByRole('dialog').getByText(currencyName).click();
 }
 
@@ -51,7 +52,7 @@ test('currency picker', async ({ page, openApp, captureScreen }) => {
   await openTool(page, 'Currency');
   await page.getByLabel('Convert to').click();
   await captureScreen('currency-picker');
-  await page.getByLabel('Currency, code or country').fill('saint');
+  await page.getByLabel('Currency or country').fill('saint');
   await captureScreen('currency-picker-search');
 });
 
@@ -130,7 +131,11 @@ test('tools before and after a restore', async ({ page, openApp, advanceClock, c
   await captureScreen('backup-confirmation');
   await page.getByRole('button', { name: 'Replace', exact: true }).click();
   await expect(page.getByText('Backup restored')).toBeVisible();
+  // Two captures can outlast the toast, so the clock pauses once it has slid in.
+  await page.waitForTimeout(TOAST_TRANSITION_MS);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + TOAST_TRANSITION_MS);
   await captureScreen('backup-restored');
+  await page.clock.resume();
   await advanceClock(TOAST_TIMEOUT_MS);
   await page.getByLabel('Tools tab').click();
   await captureScreen('tools', { includeNarrow: true });

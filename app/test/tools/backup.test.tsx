@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { getUserData } from '../../src/database/backup-repository';
 import { type Database, openDatabase } from '../../src/database/open-database';
 import { saveTrip } from '../../src/database/trip-repository';
-import { openTab, press } from '../render-app';
+import { createPermittedDevice, FUTURE_SEGMENT, insertTrip } from '../following/saved-flights';
+import { advanceTime, openTab, press } from '../render-app';
 import backupV1 from './backup-v1.json';
 import { renderTool } from './tool-actions';
 
@@ -12,8 +13,11 @@ function saveWinterTrip(database: Database) {
 }
 
 /** Opens Settings on a phone that has the trip "Winter", and whose file picker returns `fileText`. */
-async function renderSettings(fileText = JSON.stringify(backupV1)) {
-  const app = await renderTool('Settings', { seedDatabase: saveWinterTrip });
+async function renderSettings(
+  fileText = JSON.stringify(backupV1),
+  options?: Parameters<typeof renderTool>[1],
+) {
+  const app = await renderTool('Settings', { seedDatabase: saveWinterTrip, ...options });
   app.services.sharing.pickFile.mockResolvedValue({
     sizeBytes: fileText.length,
     readText: async () => fileText,
@@ -112,4 +116,45 @@ it('rolls back when the last table cannot be written', async () => {
 
   expect(services.dialogs.showAlert.mock.lastCall[0]).toBe('Couldn’t save');
   expect(getTripNames()).toEqual(['Winter']);
+});
+
+describe('notifications after a restore', () => {
+  /** Replaces a followed trip on AA 1391 with the fixture, which follows AA 943 and DL 1850. */
+  async function restoreOverFollowedTrip() {
+    const backup = { ...backupV1, settings: { areRemindersEnabled: true } };
+    const app = await renderSettings(JSON.stringify(backup), {
+      device: await createPermittedDevice(),
+      seedDatabase: (database) => insertTrip(database, [FUTURE_SEGMENT], { isFollowed: true }),
+    });
+    app.apiClient.subscriptions.putSubscription.mockClear();
+    await press('Restore a backup');
+    await advanceTime(50);
+    await advanceTime(50);
+    return app;
+  }
+
+  it('unsubscribes the replaced flights', async () => {
+    const { apiClient } = await restoreOverFollowedTrip();
+
+    expect(apiClient.subscriptions.deleteSubscription.mock.calls).toMatchObject([
+      [{ flightNumber: 'AA1391' }],
+    ]);
+  });
+
+  it('subscribes the restored flights', async () => {
+    const { apiClient } = await restoreOverFollowedTrip();
+
+    const flightNumbers = apiClient.subscriptions.putSubscription.mock.calls.map(
+      ([body]) => body.flightNumber,
+    );
+    expect(flightNumbers.sort()).toEqual(['AA943', 'DL1850']);
+  });
+
+  it('schedules reminders for the restored flights only', async () => {
+    const { services } = await restoreOverFollowedTrip();
+
+    expect(services.notifications.replaceReminders.mock.lastCall[0]).toMatchObject([
+      { id: 'check-in-AA943-MIA-STT-2027-06-01' },
+    ]);
+  });
 });

@@ -10,7 +10,7 @@ export const REJECTION_MESSAGES = {
   unreadable: 'The file couldn’t be read as text. Choose the .json file that this app made.',
   foreign: 'This file isn’t a backup from this app. Choose the .json file that this app made.',
   encoding: 'The backup was saved in another text encoding. Use the original, or save it as UTF-8.',
-  malformed: 'The backup is damaged: it’s cut off, or no longer valid JSON.',
+  malformed: 'The backup is damaged: it’s cut off or was edited.',
   newer: 'This backup is from a newer version of the app. Update the app, then try again.',
 };
 

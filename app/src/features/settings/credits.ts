@@ -31,15 +31,20 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
     ],
   },
   {
-    title: 'Maps',
+    title: 'Maps and places',
     credits: [
       {
         name: 'OpenStreetMap',
-        description: 'Maps and places © OpenStreetMap contributors, ODbL',
+        description: 'Maps and some locations © OpenStreetMap contributors, ODbL',
         url: 'https://www.openstreetmap.org/copyright',
       },
       { name: 'OpenMapTiles', description: 'Map tiles © OpenMapTiles', url: 'https://www.openmaptiles.org' },
       { name: 'OpenFreeMap', description: 'Map styles and hosting', url: 'https://openfreemap.org' },
+      {
+        name: 'National Park Service',
+        description: 'Locations of historic sites, from the National Register',
+        url: 'https://www.nps.gov',
+      },
     ],
   },
   {
@@ -98,7 +103,7 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
       {
         name: 'Inter',
         description: 'Typeface by Rasmus Andersson. SIL Open Font License',
-        url: 'https://rsms.me/inter/',
+        url: 'https://github.com/rsms/inter',
       },
       { name: 'Lucide', description: 'Icons. ISC License', url: 'https://lucide.dev' },
     ],

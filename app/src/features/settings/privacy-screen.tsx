@@ -17,12 +17,12 @@ const PRIVACY_TOPICS = [
   {
     icon: Search,
     title: 'Flights and searches',
-    body: 'To show a flight’s status, fares or hotels, the app sends our server the flight number, route, dates or search words. The server sees your IP address, and asks our data providers without saying who you are. Trip names and confirmation numbers are never sent.',
+    body: 'The app sends our server the flight numbers, routes, dates and hotel searches that it looks up, including your trips’ flights. Names of trips and confirmation numbers are never sent. The server keeps searches and their results for up to a week, with nothing about who asked. It uses your IP address to limit traffic and doesn’t log it.',
   },
   {
     icon: Bell,
     title: 'Flight alerts',
-    body: 'When you follow a flight, our server stores that flight, your time format and a notification address for this phone. It deletes them a day after the flight. Alerts reach you through Expo, then Apple or Google. Reminders are scheduled on your phone.',
+    body: 'When you follow a flight or a trip, our server stores the flights, your time format and a notification address for this phone. It deletes your entry when you stop following, or a day after the flight. Alerts reach you through Expo, then Apple or Google. Reminders are scheduled on your phone.',
   },
   {
     icon: MapPin,

@@ -1,17 +1,17 @@
-import { convertToLocalDate, formatDate, SECOND_MS } from '@airport/domain/time';
-import { useRef } from 'react';
+import { convertToLocalDate, formatDate } from '@airport/domain/time';
 
+import { getNowMs } from '../../api/server-clock';
 import { showToast } from '../../components/toast';
 import { getUserData, replaceUserData } from '../../database/backup-repository';
 import type { UserData } from '../../database/backup-schema';
 import { useDatabase, useDatabaseWrite } from '../../database/database-hooks';
+import { useRepeatedTapGuard } from '../../hooks/use-repeated-tap-guard';
 import { playHaptic } from '../../platform/haptics';
 import { usePlatformServices } from '../../platform/platform-context';
 import { useDeviceLocale } from '../../platform/use-device-locale';
 import { parseBackup, readBackup, serializeBackup } from './backup-file';
 import { summarizeUserData } from './backup-messages';
 
-const DOUBLE_TAP_WINDOW_MS = SECOND_MS;
 const EXPORT_FAILURE_TITLE = 'Couldn’t export a backup';
 const RESTORE_FAILURE_TITLE = 'Couldn’t restore';
 
@@ -20,10 +20,10 @@ export function useBackup(): { exportBackup: () => void; restoreBackup: () => vo
   const writeDatabase = useDatabaseWrite();
   const { sharing, dialogs, sqlite } = usePlatformServices();
   const { timeZone } = useDeviceLocale();
-  const lastStartMsRef = useRef(0);
+  const runUnlessRepeated = useRepeatedTapGuard();
 
   async function shareBackup(): Promise<void> {
-    const now = new Date();
+    const now = new Date(getNowMs());
     const contents = serializeBackup(getUserData(database), now.toISOString());
     // A backup that a restore would reject must be reported now, while the data still exists.
     const result = parseBackup(contents);
@@ -60,10 +60,7 @@ export function useBackup(): { exportBackup: () => void; restoreBackup: () => vo
     showToast({ message: 'Backup restored' });
   }
 
-  /** A double tap is detected by time, because the share sheet's promise may never settle. */
   function startAction(action: () => Promise<void>, failureTitle: string): void {
-    if (Math.abs(Date.now() - lastStartMsRef.current) < DOUBLE_TAP_WINDOW_MS) return;
-    lastStartMsRef.current = Date.now();
     action().catch((error: unknown) => {
       console.warn(`Backup action failed (action=${action.name})`, error);
       dialogs.showAlert(
@@ -74,7 +71,7 @@ export function useBackup(): { exportBackup: () => void; restoreBackup: () => vo
   }
 
   return {
-    exportBackup: () => startAction(shareBackup, EXPORT_FAILURE_TITLE),
-    restoreBackup: () => startAction(pickAndRestoreBackup, RESTORE_FAILURE_TITLE),
+    exportBackup: () => runUnlessRepeated(() => startAction(shareBackup, EXPORT_FAILURE_TITLE)),
+    restoreBackup: () => runUnlessRepeated(() => startAction(pickAndRestoreBackup, RESTORE_FAILURE_TITLE)),
   };
 }
