@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FlatList, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,10 +34,17 @@ export function SearchModal<Row>(props: SearchModalProps<Row>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlatList<Row>>(null);
   const rows = searchRows(searchText);
   const sectionTitles = rows.map((row) => getSectionTitle?.(row, searchText) ?? '');
   // An iOS page sheet starts below the status bar; elsewhere the modal fills the screen.
   const paddingTop = (Platform.OS === 'ios' ? 0 : insets.top) + spacing.sm;
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    // The best match is first, and the list would otherwise keep its scroll offset.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function renderItem(row: Row, index: number): ReactElement {
     const sectionTitle = sectionTitles[index];
@@ -73,9 +80,15 @@ export function SearchModal<Row>(props: SearchModalProps<Row>): ReactElement {
           <TextButton label="Cancel" variant="headline" weight="regular" onPress={onClose} />
         </View>
         <View style={screenStyles.controls}>
-          <SearchField autoFocus placeholder={placeholder} value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            autoFocus
+            placeholder={placeholder}
+            value={searchText}
+            onChangeText={changeSearchText}
+          />
         </View>
         <FlatList
+          ref={listRef}
           data={rows}
           keyExtractor={getRowKey}
           renderItem={({ item, index }) => renderItem(item, index)}

@@ -1,4 +1,4 @@
-import { getClockReading, HOME_CITY } from '@airport/domain/cities';
+import { getCityKey, getClockReading, HOME_CITY } from '@airport/domain/cities';
 import { formatClockTime, formatDate } from '@airport/domain/time';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Moon from 'lucide-react-native/icons/moon';
@@ -30,6 +30,7 @@ export function WorldClockCard({ onPress }: { onPress: () => void }): ReactEleme
   const { timeZone } = useDeviceLocale();
   const homeClock = { ...HOME_CITY, ...getClockReading(HOME_CITY.tz, timeZone, nowMs) };
   const cityClocks = useDatabaseQuery(['clockCities'], listClockCities)
+    .filter((city) => getCityKey(city) !== getCityKey(HOME_CITY))
     .slice(0, MAX_VISIBLE_CITY_COUNT)
     .map((city) => ({ ...city, ...getClockReading(city.tz, timeZone, nowMs) }));
   const clockTexts = [homeClock, ...cityClocks].map(

@@ -54,7 +54,12 @@ export function CitySearchModal({
         title={city.name}
         subtitle={city.region}
         trailing={
-          <Text weight="medium" color={conflict ? 'accent' : 'textSecondary'} hasTabularDigits>
+          <Text
+            weight="medium"
+            color={conflict ? 'accent' : 'textSecondary'}
+            hasTabularDigits
+            maxFontSizeMultiplier={1.3}
+          >
             {conflict
               ? CONFLICT_LABELS[conflict]
               : formatClockTime(convertToLocalDateTime(nowMs, city.tz), use24h)}

@@ -23,11 +23,11 @@ import { ReorderableRows } from '../../components/reorderable-rows';
 import { StateView } from '../../components/state-view';
 import { Text } from '../../components/text';
 import { TextButton } from '../../components/text-button';
-import { showToast } from '../../components/toast';
 import { listClockCities } from '../../database/clock-repository';
 import { useDatabaseQuery } from '../../database/database-hooks';
 import { useNowMs } from '../../hooks/use-now-ms';
 import type { ScreenProps } from '../../navigation/route-types';
+import { usePlatformServices } from '../../platform/platform-context';
 import { useDeviceLocale } from '../../platform/use-device-locale';
 import { spacing } from '../../theme/metrics';
 import { CitySearchModal } from './city-search-modal';
@@ -38,6 +38,7 @@ import { CLOCK_LIMIT_MESSAGE, useClockActions } from './use-clock-actions';
 export function WorldClockScreen({ navigation }: ScreenProps<'WorldClock'>): ReactElement {
   const nowMs = useNowMs();
   const { timeZone } = useDeviceLocale();
+  const { dialogs } = usePlatformServices();
   const deviceCity = findZoneCity(timeZone);
   const savedCities = useDatabaseQuery(['clockCities'], listClockCities);
   const { addCity, moveCity, deleteCity } = useClockActions(deviceCity);
@@ -46,9 +47,9 @@ export function WorldClockScreen({ navigation }: ScreenProps<'WorldClock'>): Rea
   const findConflict = (city: City) => findCityConflict(city, { savedCities, deviceCity });
 
   const openSearch = useCallback(() => {
-    if (isFull) showToast({ message: CLOCK_LIMIT_MESSAGE, isError: true });
+    if (isFull) dialogs.showAlert(CLOCK_LIMIT_MESSAGE, 'Delete a city to add another.');
     else setIsSearchOpen(true);
-  }, [isFull]);
+  }, [dialogs, isFull]);
 
   useLayoutEffect(() => {
     navigation.setOptions({
