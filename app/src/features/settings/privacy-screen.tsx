@@ -17,7 +17,7 @@ const PRIVACY_TOPICS = [
   {
     icon: Search,
     title: 'Flights and searches',
-    body: 'The app sends our server the flight numbers, routes, dates and hotel searches that it looks up, including your trips’ flights. Names of trips and confirmation numbers are never sent. The server keeps searches and their results for up to a week, with nothing about who asked. It uses your IP address to limit traffic and doesn’t log it.',
+    body: 'Our server receives your searches and your trips’ flight numbers, routes and dates, but never trip names or confirmation numbers. It passes searches to our data providers and keeps the results for up to a week, without who asked. It uses your IP address to limit traffic and doesn’t log it.',
   },
   {
     icon: Bell,
