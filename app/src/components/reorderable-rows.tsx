@@ -28,8 +28,7 @@ type ListProps<Row> = Pick<
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
   | 'onContentSizeChange'
-  | 'onEndReached'
-  | 'onEndReachedThreshold'
+  | 'viewabilityConfig'
   | 'onScrollBeginDrag'
   | 'onViewableItemsChanged'
 >;

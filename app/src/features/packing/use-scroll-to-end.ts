@@ -4,15 +4,12 @@ import type { FlatList, FlatListProps, ViewToken } from 'react-native';
 
 /** Rows differ in height, so the list has to render every row that it scrolls past. */
 const MAX_SCROLLED_ROW_COUNT = 40;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 95 };
 
 interface ScrollToEnd {
   listProps: { ref: RefObject<FlatList<PackingItem> | null> } & Pick<
     FlatListProps<PackingItem>,
-    | 'onContentSizeChange'
-    | 'onEndReached'
-    | 'onEndReachedThreshold'
-    | 'onScrollBeginDrag'
-    | 'onViewableItemsChanged'
+    'onContentSizeChange' | 'viewabilityConfig' | 'onScrollBeginDrag' | 'onViewableItemsChanged'
   >;
   /** Scrolls once the list has grown to `rowCount` rows. Returns false, and does not scroll, if the end is too far. */
   requestScrollToEnd: (rowCount: number) => boolean;
@@ -20,26 +17,28 @@ interface ScrollToEnd {
 
 export function useScrollToEnd(): ScrollToEnd {
   const listRef = useRef<FlatList<PackingItem>>(null);
-  const isScrollPendingRef = useRef(false);
+  const targetIndexRef = useRef<number>(undefined);
   const lastVisibleIndexRef = useRef(0);
 
   // FlatList requires a stable identity for this callback.
-  const storeLastVisibleIndex = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+  const trackVisibleRows = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
     lastVisibleIndexRef.current = viewableItems.at(-1)?.index ?? 0;
+    if (lastVisibleIndexRef.current === targetIndexRef.current) targetIndexRef.current = undefined;
   }, []);
 
   function requestScrollToEnd(rowCount: number): boolean {
-    isScrollPendingRef.current = rowCount - lastVisibleIndexRef.current <= MAX_SCROLLED_ROW_COUNT;
-    return isScrollPendingRef.current;
+    const isEndNear = rowCount - lastVisibleIndexRef.current <= MAX_SCROLLED_ROW_COUNT;
+    targetIndexRef.current = isEndNear ? rowCount - 1 : undefined;
+    return isEndNear;
   }
 
-  // A virtualized list grows in batches, so this repeats until the end is reached or the user scrolls.
+  // A virtualized list grows in batches, so this repeats until the last row is visible or the user scrolls.
   function continuePendingScroll(_contentWidth: number, contentHeight: number): void {
-    if (isScrollPendingRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    if (targetIndexRef.current !== undefined) listRef.current?.scrollToOffset({ offset: contentHeight });
   }
 
   function cancelPendingScroll(): void {
-    isScrollPendingRef.current = false;
+    targetIndexRef.current = undefined;
   }
 
   return {
@@ -47,10 +46,9 @@ export function useScrollToEnd(): ScrollToEnd {
     listProps: {
       ref: listRef,
       onContentSizeChange: continuePendingScroll,
-      onEndReached: cancelPendingScroll,
-      onEndReachedThreshold: 0.1,
+      viewabilityConfig: VIEWABILITY_CONFIG,
       onScrollBeginDrag: cancelPendingScroll,
-      onViewableItemsChanged: storeLastVisibleIndex,
+      onViewableItemsChanged: trackVisibleRows,
     },
   };
 }
