@@ -1,20 +1,16 @@
 import type { FareResults, FareSearch, NearbyFares } from '@airport/domain/fares';
 import { MINUTE_MS } from '@airport/domain/time';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from './api-client';
 import { ApiError } from './api-error';
+import { type ApiQuery, useApiQuery } from './use-api-query';
 
 export const FARE_LIFETIME_MS = 15 * MINUTE_MS;
 
-/** Every fare request is billed, so unlike `useApiQuery` these repeat one only when the user asks. */
-const METERED_QUERY_OPTIONS = {
-  staleTime: FARE_LIFETIME_MS,
-  gcTime: FARE_LIFETIME_MS,
-  retry: false,
-  refetchOnWindowFocus: false,
-  refetchOnReconnect: false,
-} as const;
+function getSearchKey(search: FareSearch): (string | number | undefined)[] {
+  const { originCode, destinationCode, departureDate, returnDate, passengerCount } = search;
+  return [originCode, destinationCode, departureDate, returnDate, passengerCount];
+}
 
 function ignoreMissingProvider(error: unknown): null {
   if (error instanceof ApiError && error.code === 'provider_not_configured') return null;
@@ -22,21 +18,23 @@ function ignoreMissingProvider(error: unknown): null {
 }
 
 /** `data` is null when the server has no fare provider, which a retry cannot change. */
-export function useFareQuery(search: FareSearch): UseQueryResult<FareResults | null> {
+export function useFareQuery(search: FareSearch): ApiQuery<FareResults | null> {
   const { fares } = useApiClient();
-  return useQuery({
-    queryKey: ['fares', search],
-    queryFn: () => fares.searchFares(search).catch(ignoreMissingProvider),
-    meta: { failureMessage: 'Couldn’t update fares' },
-    ...METERED_QUERY_OPTIONS,
+  return useApiQuery({
+    queryKey: ['fares', ...getSearchKey(search)],
+    fetchData: () => fares.searchFares(search).catch(ignoreMissingProvider),
+    failureMessage: 'Couldn’t update fares',
+    staleTimeMs: FARE_LIFETIME_MS,
+    isMetered: true,
   });
 }
 
-export function useNearbyFaresQuery(search: FareSearch): UseQueryResult<NearbyFares> {
+export function useNearbyFaresQuery(search: FareSearch): ApiQuery<NearbyFares> {
   const { fares } = useApiClient();
-  return useQuery({
-    queryKey: ['nearbyFares', search],
-    queryFn: () => fares.getNearbyFares(search),
-    ...METERED_QUERY_OPTIONS,
+  return useApiQuery({
+    queryKey: ['nearbyFares', ...getSearchKey(search)],
+    fetchData: () => fares.getNearbyFares(search),
+    staleTimeMs: FARE_LIFETIME_MS,
+    isMetered: true,
   });
 }

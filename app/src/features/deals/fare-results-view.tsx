@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useFareQuery, useNearbyFaresQuery } from '../../api/use-fare-queries';
-import { useIsOffline } from '../../api/use-is-offline';
 import { screenStyles } from '../../components/screen';
 import { spacing } from '../../theme/metrics';
 import { FareOfferCard } from './fare-offer-card';
@@ -25,12 +24,11 @@ export function FareResultsView({ submittedSearch, onEdit }: FareResultsViewProp
   const [search, setSearch] = useState(submittedSearch);
   const fareQuery = useFareQuery(search);
   // The chart keeps the submitted dates, so selecting a bar neither moves the bars nor requests them again.
-  const { data: nearbyFares, isPending: isChartPending } = useNearbyFaresQuery(submittedSearch);
+  const { data: nearbyFares, hasFailed: hasChartFailed } = useNearbyFaresQuery(submittedSearch);
   const offers = fareQuery.data?.offers ?? [];
   const lowestOffer = offers[0];
   const { displayCurrency, formatPrice } = useFarePriceFormat(lowestOffer?.currency ?? 'USD');
-  const isOffline = useIsOffline();
-  if (isOffline) return <NeedsConnection subject="fares" />;
+  if (fareQuery.isOffline) return <NeedsConnection subject="fares" />;
 
   function selectDate({ departureDate, returnDate }: NearbyDate): void {
     setSearch({ ...submittedSearch, departureDate, returnDate });
@@ -60,7 +58,7 @@ export function FareResultsView({ submittedSearch, onEdit }: FareResultsViewProp
       ListHeaderComponent={
         <View style={styles.header}>
           <SearchSummaryCard search={search} onEdit={() => onEdit(search)} />
-          {isChartPending && lowestOffer && <NearbyDatesPlaceholder />}
+          {!nearbyFares && !hasChartFailed && lowestOffer && <NearbyDatesPlaceholder />}
           {nearbyFares && (
             <NearbyDatesChart
               nearbyFares={nearbyFares}
@@ -73,8 +71,7 @@ export function FareResultsView({ submittedSearch, onEdit }: FareResultsViewProp
             <OffersHeader
               fetchedAt={fareQuery.data.fetchedAt}
               displayCurrency={displayCurrency}
-              isRefreshing={fareQuery.isFetching}
-              onRefresh={() => void fareQuery.refetch()}
+              onRefresh={fareQuery.refresh}
             />
           ) : (
             <FaresPlaceholder query={fareQuery} search={search} />

@@ -1,22 +1,22 @@
 import type { FareResults, FareSearch } from '@airport/domain/fares';
-import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 
+import type { ApiQuery } from '../../api/use-api-query';
 import { ErrorState } from '../../components/error-state';
 import { StateView } from '../../components/state-view';
 import { FareSearchProgress } from './fare-search-progress';
 import { LiveSearchButton } from './live-search-button';
 
 interface FaresPlaceholderProps {
-  query: UseQueryResult<FareResults | null>;
+  query: ApiQuery<FareResults | null>;
   search: FareSearch;
 }
 
 /** Replaces the offers while there are none, and says why. Every state offers the live search. */
 export function FaresPlaceholder({ query, search }: FaresPlaceholderProps): ReactElement {
-  if (query.isPending) {
+  if (query.data === undefined && !query.hasFailed) {
     return (
       <>
         <FareSearchProgress key={search.departureDate} search={search} />
@@ -24,12 +24,12 @@ export function FaresPlaceholder({ query, search }: FaresPlaceholderProps): Reac
       </>
     );
   }
-  if (query.isError) {
+  if (query.hasFailed) {
     return (
       <ErrorState
         title="Couldn’t load fares"
         message="The fare service isn’t answering. Try again, or see the same trip on Skyscanner."
-        onRetry={async () => void (await query.refetch())}
+        onRetry={query.refresh}
       >
         <LiveSearchButton search={search} />
       </ErrorState>

@@ -10,23 +10,19 @@ import { SectionHeader } from '../../components/section-header';
 import { Text } from '../../components/text';
 import { useSettings } from '../../database/use-settings';
 import { useNowMs } from '../../hooks/use-now-ms';
+import { usePendingAction } from '../../hooks/use-pending-action';
 import { spacing } from '../../theme/metrics';
 
 interface OffersHeaderProps {
   fetchedAt: string;
   displayCurrency: string;
-  isRefreshing: boolean;
-  onRefresh: () => void;
+  onRefresh: () => Promise<void>;
 }
 
 /** States the order, age and currency of the prices below it. */
-export function OffersHeader({
-  fetchedAt,
-  displayCurrency,
-  isRefreshing,
-  onRefresh,
-}: OffersHeaderProps): ReactElement {
+export function OffersHeader({ fetchedAt, displayCurrency, onRefresh }: OffersHeaderProps): ReactElement {
   const { homeCurrency } = useSettings();
+  const { isPending: isRefreshing, startAction: startRefresh } = usePendingAction(onRefresh);
   const ageMs = useNowMs() - Date.parse(fetchedAt);
   return (
     <>
@@ -34,7 +30,7 @@ export function OffersHeader({
         <Notice
           icon={Clock}
           message={isRefreshing ? 'Checking for new prices…' : 'These prices may have changed.'}
-          action={isRefreshing ? undefined : { label: 'Update', onPress: onRefresh }}
+          action={isRefreshing ? undefined : { label: 'Update', onPress: startRefresh }}
         />
       )}
       {displayCurrency !== homeCurrency && (
