@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { validateAmount } from './amount-parser';
+import { parseAmount, validateAmount } from './amount-parser';
 
 describe.each(['.', ','] as const)('on a device with decimal separator "%s"', (decimalSeparator) => {
   it.each([
@@ -26,7 +26,7 @@ describe.each(['.', ','] as const)('on a device with decimal separator "%s"', (d
     ['0', 0],
     ['1000000000', 1_000_000_000],
   ])('parses %j as %d', (text, expectedAmount) => {
-    expect(validateAmount(text, decimalSeparator).amount).toBe(expectedAmount);
+    expect(parseAmount(text, decimalSeparator)).toBe(expectedAmount);
   });
 
   it.each([
@@ -55,7 +55,7 @@ it.each([
   ['1.234', '.', 1.234],
   ['1.234', ',', 1234],
 ] as const)('parses the ambiguous %j with device separator "%s" as %d', (text, separator, expectedAmount) => {
-  expect(validateAmount(text, separator).amount).toBe(expectedAmount);
+  expect(parseAmount(text, separator)).toBe(expectedAmount);
 });
 
 it.each([
@@ -75,7 +75,7 @@ it('parses any price as Intl formats it in any locale, on either kind of device'
       (centCount, locale, currency, decimalSeparator) => {
         const text = (centCount / 100).toLocaleString(locale, { style: 'currency', currency });
 
-        expect(validateAmount(text, decimalSeparator).amount).toBe(centCount / 100);
+        expect(parseAmount(text, decimalSeparator)).toBe(centCount / 100);
       },
     ),
     { seed: 20270110, numRuns: 1000 },

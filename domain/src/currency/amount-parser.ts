@@ -63,3 +63,8 @@ export function validateAmount(text: string, decimalSeparator: DecimalSeparator)
   const amount = Number(`0${integerText.replace(/\D/g, '')}.${fractionText}`);
   return amount > MAX_AMOUNT ? { amount: null, error: 'tooLarge' } : { amount, error: null };
 }
+
+/** Returns null for anything but an amount from 0 to `MAX_AMOUNT`. */
+export function parseAmount(text: string, decimalSeparator: DecimalSeparator): number | null {
+  return validateAmount(text, decimalSeparator).amount;
+}
