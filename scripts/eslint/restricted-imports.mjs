@@ -31,6 +31,10 @@ export const MOMENT = [{ regex: '^moment(-timezone)?(/|$)', message: 'Use @airpo
 
 export const APP_BUNDLE = [
   {
+    regex: '^@hookform/resolvers/zod$',
+    message: 'Metro bundles a second copy of react-hook-form for it. Use createFormResolver.',
+  },
+  {
     regex: '^lucide-react-native(/icons)?$',
     allowTypeImports: true,
     message: 'The index adds 2 MB of bytecode. Import lucide-react-native/icons/<name>.',

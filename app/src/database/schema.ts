@@ -119,7 +119,7 @@ export const followedFlights = sqliteTable('followed_flights', {
 });
 
 /** The subscriptions that this phone has sent, which the server may hold. Not part of a backup. */
-export const confirmedSubscriptions = sqliteTable(
+export const sentSubscriptions = sqliteTable(
   'confirmed_subscriptions',
   {
     flightId: text().notNull(),

@@ -1,21 +1,21 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Database } from './open-database';
-import { confirmedSubscriptions } from './schema';
+import { sentSubscriptions } from './schema';
 
 /** A subscription that the server may hold: it was sent, and has been neither refused nor deleted. */
-export type StoredSubscription = typeof confirmedSubscriptions.$inferSelect;
+export type StoredSubscription = typeof sentSubscriptions.$inferSelect;
 
 export function listSentSubscriptions(database: Database): StoredSubscription[] {
-  return database.select().from(confirmedSubscriptions).all();
+  return database.select().from(sentSubscriptions).all();
 }
 
 export function saveSentSubscription(database: Database, subscription: StoredSubscription): void {
   database
-    .insert(confirmedSubscriptions)
+    .insert(sentSubscriptions)
     .values(subscription)
     .onConflictDoUpdate({
-      target: [confirmedSubscriptions.flightId, confirmedSubscriptions.pushToken],
+      target: [sentSubscriptions.flightId, sentSubscriptions.pushToken],
       set: { use24h: subscription.use24h },
     })
     .run();
@@ -26,9 +26,7 @@ export function deleteSentSubscription(
   { flightId, pushToken }: StoredSubscription,
 ): void {
   database
-    .delete(confirmedSubscriptions)
-    .where(
-      and(eq(confirmedSubscriptions.flightId, flightId), eq(confirmedSubscriptions.pushToken, pushToken)),
-    )
+    .delete(sentSubscriptions)
+    .where(and(eq(sentSubscriptions.flightId, flightId), eq(sentSubscriptions.pushToken, pushToken)))
     .run();
 }
