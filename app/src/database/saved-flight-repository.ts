@@ -1,5 +1,5 @@
 import { type FlightKey, type FlightLeg, getFlightKey, parseFlightId } from '@airport/domain/flights';
-import { HOUR_MS } from '@airport/domain/time';
+import { addDays, convertToLocalDate, HOUR_MS } from '@airport/domain/time';
 import {
   type FlightSegment,
   getArrivalMs,
@@ -9,13 +9,16 @@ import {
   isConnection,
   type Trip,
 } from '@airport/domain/trips';
-import { eq } from 'drizzle-orm';
+import { eq, gte } from 'drizzle-orm';
 
+import { getNowMs } from '../api/server-clock';
 import { useDatabaseQuery } from './database-hooks';
 import type { Database } from './open-database';
 import { flightSegments, followedFlights, trips } from './schema';
 
 const MAX_LAYOVER_MS = 6 * HOUR_MS;
+/** Covers every flight that has not expired, and the flight that connects to it. */
+const RECENT_DAY_COUNT = 4;
 
 /** A flight that the user takes. */
 export interface TripFlight {
@@ -67,12 +70,16 @@ function isShortConnection(inbound: FlightSegment, outbound: FlightSegment): boo
   return layoverMs >= 0 && layoverMs <= MAX_LAYOVER_MS;
 }
 
-/** Returns the flights of every trip, earliest departure first. */
-export function listTripFlights(database: Database): TripFlight[] {
+/** Returns the trips' flights from shortly before `referenceDate` on, earliest departure first. */
+export function listTripFlights(
+  database: Database,
+  referenceDate = convertToLocalDate(getNowMs(), 'UTC'),
+): TripFlight[] {
   const rows = database
     .select({ segment: flightSegments, trip: trips })
     .from(flightSegments)
     .innerJoin(trips, eq(flightSegments.tripId, trips.id))
+    .where(gte(flightSegments.depart, addDays(referenceDate, -RECENT_DAY_COUNT)))
     .all();
   const segmentsByTripId = new Map<string, FlightSegment[]>();
   for (const { segment, trip } of rows) {
@@ -92,9 +99,9 @@ export function listTripFlights(database: Database): TripFlight[] {
 }
 
 /** Returns each flight once. A flight that is in several trips belongs to a followed one, if there is any. */
-export function listSavedFlights(database: Database): SavedFlight[] {
+export function listSavedFlights(database: Database, referenceDate?: string): SavedFlight[] {
   const flightsById = new Map<string, SavedFlight>();
-  for (const tripFlight of listTripFlights(database)) {
+  for (const tripFlight of listTripFlights(database, referenceDate)) {
     const { leg, trip } = tripFlight;
     if (flightsById.get(leg.id)?.isFollowed) continue;
     flightsById.set(leg.id, { id: leg.id, key: getFlightKey(leg), isFollowed: trip.isFollowed, tripFlight });
@@ -106,6 +113,9 @@ export function listSavedFlights(database: Database): SavedFlight[] {
   return [...flightsById.values()];
 }
 
-export function useSavedFlights(): SavedFlight[] {
-  return useDatabaseQuery(['savedFlights'], listSavedFlights);
+/** `referenceDate` defaults to today, which leaves the flights of past trips unread. */
+export function useSavedFlights(referenceDate?: string): SavedFlight[] {
+  return useDatabaseQuery(['savedFlights', referenceDate], (database) =>
+    listSavedFlights(database, referenceDate),
+  );
 }

@@ -29,7 +29,7 @@ function followArrival(database: Database): void {
 async function selectNextFlight({ now, seedDatabase = insertTrip, flights = [], fetchedAt = now }: Scenario) {
   const database = await createTestDatabase();
   seedDatabase(database);
-  const savedFlights = listSavedFlights(database);
+  const savedFlights = listSavedFlights(database, '2027-01-10');
   const observations = savedFlights.map(({ id }) => {
     const flight = flights.find((candidate) => candidate.id === id);
     return flight && { leg: convertFlightToLeg(flight), fetchedAt };

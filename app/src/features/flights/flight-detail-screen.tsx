@@ -82,7 +82,7 @@ function FlightDetail({ flightKey }: { flightKey: FlightKey }): ReactElement {
   const { isNarrow } = useCompactLayout();
   const weather = useCurrentWeather();
   const flightId = createFlightId(flightKey);
-  const savedFlight = useSavedFlights().find(({ id }) => id === flightId);
+  const savedFlight = useSavedFlights(flightKey.departureDate).find(({ id }) => id === flightId);
   const shareText = legQuery.data && createFlightShareText(legQuery.data, nowMs, use24h);
 
   useLayoutEffect(() => {
