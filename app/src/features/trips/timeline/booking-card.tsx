@@ -17,6 +17,7 @@ import { createAccessibilityActions } from '../../../components/swipe-to-delete'
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
 import { useSettings } from '../../../database/use-settings';
+import { useCompactLayout } from '../../../hooks/use-compact-layout';
 import { createMapsUrl } from '../../../platform/maps-url';
 import { useOpenUrl } from '../../../platform/use-open-url';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
@@ -52,6 +53,7 @@ interface BookingCardProps {
 /** One end of a hotel stay or a car rental. */
 export function BookingCard({ event, onEdit, onDelete }: BookingCardProps): ReactElement {
   const { use24h } = useSettings();
+  const { isStacked } = useCompactLayout();
   const openUrl = useOpenUrl();
   const { name, detail, address } = describeBooking(event, use24h);
   const { confirmation } = event.record;
@@ -80,7 +82,7 @@ export function BookingCard({ event, onEdit, onDelete }: BookingCardProps): Reac
             role="link"
             aria-label={`Open ${address} in Maps`}
             onPress={() => openUrl(createMapsUrl({ address }))}
-            style={styles.address}
+            style={[styles.address, isStacked && styles.stackedAddress]}
           >
             <Icon icon={MapPin} color="accent" size={15} />
             <Text
@@ -120,5 +122,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.sm,
   },
+  stackedAddress: { flexBasis: '100%' },
   addressText: { flex: 1 },
 });

@@ -27,6 +27,7 @@ import { createAccessibilityActions } from '../../../components/swipe-to-delete'
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
 import { useSettings } from '../../../database/use-settings';
+import { useCompactLayout } from '../../../hooks/use-compact-layout';
 import { useOpenUrl } from '../../../platform/use-open-url';
 import { spacing } from '../../../theme/metrics';
 import { ConfirmationCode } from './confirmation-code';
@@ -49,6 +50,7 @@ interface FlightCardProps {
 export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): ReactElement {
   const navigation = useNavigation();
   const { use24h } = useSettings();
+  const { isStacked } = useCompactLayout();
   const openUrl = useOpenUrl();
   const { nowMs, live, retimedSegment, isUnlisted } = useSegmentStatus(segment);
   const leg = live?.leg;
@@ -112,7 +114,7 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
             label="Check in"
             variant={progress === 0 && !isInactive ? 'primary' : 'secondary'}
             size="small"
-            style={styles.action}
+            style={[styles.action, isStacked && styles.stackedAction]}
             onPress={() => openUrl(getCheckInUrl(segment))}
           />
           <Button
@@ -145,4 +147,5 @@ const styles = StyleSheet.create({
   facts: { minHeight: 36, alignContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: 96 },
+  stackedAction: { flexBasis: '100%' },
 });
