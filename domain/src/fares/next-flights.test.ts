@@ -37,6 +37,12 @@ describe('selectNextFlights', () => {
 });
 
 describe('canCatchFlight', () => {
+  it('does not count a delay as time to catch the flight', () => {
+    const flight = buildDeparture({ scheduled: '2027-01-10T17:55:00Z', estimated: '2027-01-10T19:45:00Z' });
+
+    expect(canCatchFlight(flight, NOW_MS)).toBe(false);
+  });
+
   it.each([
     ['MIA', '18:29', false],
     ['MIA', '18:30', true],

@@ -22,9 +22,11 @@ export function requiresPreclearance(destinationCode: string): boolean {
   return PRECLEARANCE_COUNTRY_CODES.includes(findAirport(destinationCode)?.countryCode ?? '');
 }
 
+/** A delay adds no time, because counters and customs close on schedule. */
 export function canCatchFlight(flight: Flight, nowMs: number): boolean {
   const leadMinutes = requiresPreclearance(flight.otherCode)
     ? MIN_LEAD_WITH_CUSTOMS_MINUTES
     : MIN_LEAD_MINUTES;
-  return flight.status !== 'boarding' && getMinutesBetween(nowMs, getLatestTimeMs(flight)) >= leadMinutes;
+  const departureMs = Math.min(Date.parse(flight.scheduled), getLatestTimeMs(flight));
+  return flight.status !== 'boarding' && getMinutesBetween(nowMs, departureMs) >= leadMinutes;
 }
