@@ -7,26 +7,36 @@ interface DiscardOptions {
   title?: string;
   message?: string;
   cancelLabel?: string;
-  /** Skips the confirmation while true, for a screen that closes in the same event that saves it. */
-  isSavedRef?: RefObject<boolean>;
+  /** Skips the confirmation while true, for a screen that closes in the same event that saves or deletes its data. */
+  isSkippedRef?: RefObject<boolean>;
 }
 
-/** Asks for confirmation before the screen is removed while `hasUnsavedInput` is true. */
-export function useDiscardConfirmation(hasUnsavedInput: boolean, options: DiscardOptions = {}): void {
-  const { title = 'Discard changes?', message, cancelLabel = 'Keep editing', isSavedRef } = options;
+/**
+ * Asks for confirmation before the screen is removed while `hasUnsavedInput` is true. Returns the same check, for an
+ * action that has to ask before it writes.
+ */
+export function useDiscardConfirmation(
+  hasUnsavedInput: boolean,
+  options: DiscardOptions = {},
+): () => Promise<boolean> {
+  const { title = 'Discard changes?', message, cancelLabel = 'Keep editing', isSkippedRef } = options;
   const navigation = useNavigation();
   const { dialogs } = usePlatformServices();
 
+  async function confirmDiscard(): Promise<boolean> {
+    if (!hasUnsavedInput || isSkippedRef?.current) return true;
+    return dialogs.requestConfirmation({
+      title,
+      message,
+      confirmLabel: 'Discard',
+      cancelLabel,
+      isDestructive: true,
+    });
+  }
+
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const canLeave =
-      isSavedRef?.current ||
-      (await dialogs.requestConfirmation({
-        title,
-        message,
-        confirmLabel: 'Discard',
-        cancelLabel,
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
+
+  return confirmDiscard;
 }

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveTrip } from '../../src/database/trip-repository';
 import { openTab, press, renderApp } from '../render-app';
-import { getItemTexts, openSeededList, renderPackingList, seedPackingList } from './packing-actions';
+import {
+  getAddField,
+  getItemTexts,
+  openSeededList,
+  renderPackingList,
+  seedPackingList,
+} from './packing-actions';
 
 const SUMMER_TRIP = { name: 'Summer', startDate: '2027-06-01', endDate: '2027-06-07' };
 
@@ -76,6 +82,31 @@ it('shows "No lists yet" after the last list is deleted', async () => {
   await press('Delete list');
 
   expect(screen.getByText('No lists yet')).toBeOnTheScreen();
+});
+
+describe('deleting a list with text in the add field', () => {
+  async function deleteWithDraft(isConfirmed: boolean) {
+    const { services } = await renderPackingList(['Hat']);
+    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+    fireEvent.changeText(getAddField(), 'Fins');
+    await press('List options');
+    await press('Delete list');
+    return services.dialogs;
+  }
+
+  it('keeps the list and the text on "Keep typing"', async () => {
+    await deleteWithDraft(false);
+
+    expect(getItemTexts()).toEqual(['Hat']);
+    expect(getAddField()).toHaveDisplayValue('Fins');
+  });
+
+  it('asks once, and deletes the list on "Discard"', async () => {
+    const dialogs = await deleteWithDraft(true);
+
+    expect(dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('No lists yet')).toBeOnTheScreen();
+  });
 });
 
 it('restores a deleted list with its checked items', async () => {

@@ -33,7 +33,7 @@ export function EditorScreen<Values extends FieldValues, Output>(
   // A ref, because a second tap on Save arrives before the next render.
   const isSavedRef = useRef(false);
 
-  useDiscardConfirmation(form.formState.isDirty, { isSavedRef });
+  useDiscardConfirmation(form.formState.isDirty, { isSkippedRef: isSavedRef });
 
   function saveValues(values: Output): void {
     if (isSavedRef.current || !onSave(values)) return;

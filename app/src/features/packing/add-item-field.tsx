@@ -13,7 +13,6 @@ import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { TextInput } from '../../components/text-input';
 import { Touchable } from '../../components/touchable';
-import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { radii, SCREEN_MARGIN, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 
@@ -26,26 +25,27 @@ interface AddItemFieldProps {
   itemCount: number;
   /** Returns whether the items were saved. After a failure the draft stays as it is. */
   onAdd: (texts: string[]) => boolean;
+  onHasDraftChange: (hasDraft: boolean) => void;
 }
 
-export function AddItemField({ itemCount, onAdd }: AddItemFieldProps): ReactElement {
+export function AddItemField({ itemCount, onAdd, onHasDraftChange }: AddItemFieldProps): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<NativeTextInput>(null);
   const [draftText, setDraftText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const lineCount = splitPackingDraft(draftText).length;
   const hint = getHint(itemCount, lineCount);
-  useDiscardConfirmation(lineCount > 0, {
-    title: 'Discard what you typed?',
-    message: 'It hasn’t been added to the list.',
-    cancelLabel: 'Keep typing',
-  });
+
+  function updateDraft(text: string): void {
+    setDraftText(text);
+    onHasDraftChange(splitPackingDraft(text).length > 0);
+  }
 
   function submitDraft(): void {
     inputRef.current?.focus();
     const draft = parsePackingDraft(draftText, itemCount);
     if (draft.acceptedTexts.length > 0 && !onAdd(draft.acceptedTexts)) return;
-    setDraftText(draft.rejectedText);
+    updateDraft(draft.rejectedText);
     setErrorMessage(draft.errorMessage);
     if (lineCount === 0) return;
     AccessibilityInfo.announceForAccessibility(
@@ -58,7 +58,7 @@ export function AddItemField({ itemCount, onAdd }: AddItemFieldProps): ReactElem
     if (text === `${draftText}\n`) {
       submitDraft();
     } else {
-      setDraftText(text);
+      updateDraft(text);
       setErrorMessage(undefined);
     }
   }

@@ -8,12 +8,15 @@ import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { ActionSheet } from '../../components/action-sheet';
 import { IconButton } from '../../components/icon-button';
 import type { PackingListSummary } from '../../database/packing-repository';
-import { useDeletePackingList } from './use-delete-packing-list';
+
+interface PackingListMenuProps {
+  list: PackingListSummary;
+  onDelete: () => void;
+}
 
 /** Sets the navigation bar's title and menu button, and renders the menu. */
-export function PackingListMenu({ list }: { list: PackingListSummary }): ReactElement {
+export function PackingListMenu({ list, onDelete }: PackingListMenuProps): ReactElement {
   const navigation = useNavigation();
-  const deleteList = useDeletePackingList();
   const [isVisible, setIsVisible] = useState(false);
 
   useLayoutEffect(() => {
@@ -46,9 +49,7 @@ export function PackingListMenu({ list }: { list: PackingListSummary }): ReactEl
           label: 'Delete list',
           icon: Trash2,
           tone: 'danger',
-          onPress: () => {
-            if (deleteList(list)) navigation.goBack();
-          },
+          onPress: onDelete,
         },
       ]}
     />

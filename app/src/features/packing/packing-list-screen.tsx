@@ -20,6 +20,7 @@ import { ADD_FIELD_CLEARANCE, AddItemField } from './add-item-field';
 import { PackingItemRow } from './packing-item-row';
 import { PackingListMenu } from './packing-list-menu';
 import { PackingSummaryCard } from './packing-summary-card';
+import { useDraftProtection } from './use-draft-protection';
 import { usePackingItemActions } from './use-packing-item-actions';
 import { useScrollToEnd } from './use-scroll-to-end';
 
@@ -31,6 +32,7 @@ export function PackingListScreen({ navigation, route }: ScreenProps<'PackingLis
   }));
   const { addItems, toggleItem, moveItem, deleteItem, uncheckAllItems } = usePackingItemActions(listId);
   const { listProps, requestScrollToEnd } = useScrollToEnd();
+  const { setHasDraft, deleteListAndGoBack } = useDraftProtection(list);
 
   const renderItem = useCallback(
     (item: PackingItem, interactionProps: RowInteractionProps) => (
@@ -93,8 +95,8 @@ export function PackingListScreen({ navigation, route }: ScreenProps<'PackingLis
           ) : null
         }
       />
-      <AddItemField itemCount={items.length} onAdd={appendItems} />
-      <PackingListMenu list={list} />
+      <AddItemField itemCount={items.length} onAdd={appendItems} onHasDraftChange={setHasDraft} />
+      <PackingListMenu list={list} onDelete={deleteListAndGoBack} />
     </KeyboardAvoidingView>
   );
 }
