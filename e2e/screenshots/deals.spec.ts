@@ -92,6 +92,10 @@ test.describe('deals', () => {
     await searchMiami(page);
     await waitForText(page, 'Couldn’t load fares');
     await captureScreen('deals-error');
+    stubApi('/fares', 'pending');
+    await pressButton(page, 'Edit search');
+    await pressButton(page, 'Search fares');
+    await captureScreen('deals-repeated-search');
   });
 
   test('no fare provider', async ({ page, stubApi, captureScreen }) => {

@@ -36,7 +36,7 @@ interface ApiQueryOptions<Data> {
 export interface ApiQuery<Data> {
   /** The last good response. It remains while offline and after a failure. */
   data: Data | undefined;
-  /** Whether the last completed request failed. */
+  /** Whether the last completed request failed. False while a metered request is repeated. */
   hasFailed: boolean;
   isOffline: boolean;
   refresh: () => Promise<void>;
@@ -67,10 +67,14 @@ export function useApiQuery<Data>(options: ApiQueryOptions<Data>): ApiQuery<Data
     meta: { failureMessage: options.failureMessage },
   });
 
+  // Without data, TanStack Query resets `isError` while the next attempt runs.
+  const hasLastRequestFailed = query.isError || (query.data === undefined && query.errorUpdateCount > 0);
+  // Only the user repeats a metered request, so its progress replaces the error.
+  const isRepeatedByUser = options.isMetered && query.isFetching;
+
   return {
     data: query.data,
-    // Without data, TanStack Query resets `isError` while the next attempt runs.
-    hasFailed: query.isError || (query.data === undefined && query.errorUpdateCount > 0),
+    hasFailed: hasLastRequestFailed && !isRepeatedByUser,
     isOffline: useIsOffline(),
     refresh: async () => {
       // Offline, a refetch would wait for the connection and never settle.

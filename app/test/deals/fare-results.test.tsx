@@ -183,6 +183,19 @@ describe('billed requests', () => {
     expect(getOfferLabels()[0]).toContain('$240 per person');
   });
 
+  it('shows progress while a failed search is repeated', async () => {
+    const { fares } = await renderDeals();
+    fares.searchFares.mockRejectedValueOnce(SERVER_ERROR).mockReturnValueOnce(new Promise(() => {}));
+    await searchMiami();
+    await press(/^Edit/);
+
+    await press('Search fares');
+    await advanceTime(50);
+
+    expect(screen.queryByText('Couldn’t load fares')).not.toBeOnTheScreen();
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
   it('loads offers on Retry', async () => {
     const { fares } = await renderDeals();
     fares.searchFares.mockRejectedValueOnce(SERVER_ERROR);
