@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { radii, spacing } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
 import { RowGroup } from './card';
+import { PulsingView } from './pulsing-view';
 
 const TITLE_WIDTHS = ['70%', '52%', '82%', '58%', '76%', '46%', '64%'] as const;
-
-const PULSE_ANIMATION = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
-  animationDuration: 900,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} as const;
 
 interface SkeletonRowsProps {
   accessibilityLabel: string;
@@ -25,12 +18,11 @@ export function SkeletonRows({
   rowCount = TITLE_WIDTHS.length,
 }: SkeletonRowsProps): ReactElement {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
   return (
     <View accessible role="progressbar" aria-label={accessibilityLabel}>
       <RowGroup>
         {TITLE_WIDTHS.slice(0, rowCount).map((width) => (
-          <Animated.View key={width} style={[styles.row, !isMotionReduced && PULSE_ANIMATION]}>
+          <PulsingView key={width} style={styles.row}>
             <View style={styles.badge} />
             <View style={styles.labels}>
               <View style={[styles.bar, { width }]} />
@@ -40,7 +32,7 @@ export function SkeletonRows({
               <View style={[styles.bar, styles.time]} />
               <View style={[styles.bar, styles.pill]} />
             </View>
-          </Animated.View>
+          </PulsingView>
         ))}
       </RowGroup>
     </View>

@@ -93,3 +93,13 @@ it('loads the converter on Retry after a failed first request', async () => {
 
   expect(screen.getByLabelText('90.00 EUR')).toBeOnTheScreen();
 });
+
+it('shows a skeleton of both currency cards while the rates load', async () => {
+  const apiClient = createFakeApiClient();
+  apiClient.travel.getRates.mockReturnValue(new Promise(() => {}));
+  await renderApp({ apiClient });
+
+  await press('Currency');
+
+  expect(screen.getAllByTestId('currency-card-skeleton')).toHaveLength(2);
+});

@@ -21,14 +21,13 @@ import { saveCurrencyPair } from '../../database/currency-repository';
 import { useDatabaseWrite } from '../../database/database-hooks';
 import { playHaptic } from '../../platform/haptics';
 import { useDeviceLocale } from '../../platform/use-device-locale';
-import { radii, SCREEN_MARGIN, spacing } from '../../theme/metrics';
+import { SCREEN_MARGIN, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { typography } from '../../theme/typography';
+import { AMOUNT_HEIGHT, SWAP_BUTTON_LAYOUT, SWAP_BUTTON_SIZE } from './converter-layout';
 import { CurrencyCard } from './currency-card';
 
 const INITIAL_AMOUNT_TEXT = '100';
-const SWAP_BUTTON_SIZE = 52;
-const AMOUNT_HEIGHT = 48;
 const MIN_FONT_SIZE = 17;
 /** The width of a bold tabular digit of Inter, as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
@@ -144,19 +143,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   error: { marginRight: SWAP_BUTTON_SIZE },
   result: { minHeight: AMOUNT_HEIGHT, justifyContent: 'center' },
-  // The negative margins leave a gap of `spacing.sm` between the cards, and the button overlaps both.
-  swapButton: {
-    zIndex: 1,
-    alignSelf: 'flex-end',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: SWAP_BUTTON_SIZE,
-    height: SWAP_BUTTON_SIZE,
-    marginVertical: (spacing.sm - SWAP_BUTTON_SIZE) / 2,
-    marginRight: spacing.lg,
-    borderRadius: radii.pill,
-    borderWidth: 4,
-    borderColor: colors.background,
-    backgroundColor: colors.accent,
-  },
+  swapButton: { ...SWAP_BUTTON_LAYOUT, borderColor: colors.background, backgroundColor: colors.accent },
 }));

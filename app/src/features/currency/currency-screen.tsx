@@ -9,10 +9,10 @@ import { useCurrencyPreferences } from '../../components/currency/use-currency-p
 import { ErrorState } from '../../components/error-state';
 import { RefreshControl } from '../../components/refresh-control';
 import { ScrollScreen } from '../../components/screen';
-import { SkeletonRows } from '../../components/skeleton-rows';
 import { StateView } from '../../components/state-view';
 import { Text } from '../../components/text';
 import { Converter } from './converter';
+import { ConverterSkeleton } from './converter-skeleton';
 import { QuickReference } from './quick-reference';
 import { RatesStatus } from './rates-status';
 
@@ -36,7 +36,7 @@ function RatesPlaceholder({ query }: { query: ApiQuery<RateTable> }): ReactEleme
       />
     );
   }
-  return <SkeletonRows accessibilityLabel="Loading exchange rates" />;
+  return <ConverterSkeleton />;
 }
 
 export function CurrencyScreen(): ReactElement {
