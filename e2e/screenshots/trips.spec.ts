@@ -6,7 +6,7 @@ import { expect, test } from '../harness/fixtures';
 import { startSwipe } from '../harness/list-actions';
 import { createTrip, getButton, lookUpFlight, openItemEditor, pickValue } from '../harness/trip-actions';
 
-const LONG_NAME = 'Grandma Wilhelmina’s 90th birthday and the Featherstonehaugh family reunion';
+const LONG_NAME = 'Sailing the Virgin Islands, with a long weekend of snorkeling around St. John';
 
 test.beforeEach(async ({ page, openApp }) => {
   test.slow();
@@ -189,4 +189,10 @@ test('hotel editor', async ({ page, stubApi, captureScreen }) => {
   await pickValue(page, 'Check-in', '2027-06-09');
   await getButton(page, 'Save').click();
   await captureScreen('hotel-editor-errors', { includeNarrow: true });
+  // A browser has no font scale. This width selects the layout of a 390-point phone with text at 150%.
+  await page.setViewportSize({ width: 260, height: 563 });
+  await page.getByText(/Couldn’t search hotels/).scrollIntoViewIfNeeded();
+  await captureScreen('hotel-editor-stacked-notice');
+  await searchField.fill('');
+  await captureScreen('hotel-editor-stacked-search');
 });

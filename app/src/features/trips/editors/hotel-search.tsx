@@ -13,10 +13,12 @@ import { Notice } from '../../../components/notice';
 import { SearchField } from '../../../components/search-field';
 import { SkeletonRows } from '../../../components/skeleton-rows';
 import { Text } from '../../../components/text';
+import { useCompactLayout } from '../../../hooks/use-compact-layout';
 import { useDeviceLocale } from '../../../platform/use-device-locale';
 import { useDebouncedText } from './use-debounced-text';
 
 const MAX_VISIBLE_HOTEL_COUNT = 8;
+const SEARCH_LABEL = 'Search hotels, or type below';
 
 function HotelPrice({ hotel: { price, currency = 'USD' } }: { hotel: Hotel }): ReactElement | null {
   const { decimalSeparator } = useDeviceLocale();
@@ -41,6 +43,7 @@ interface HotelSearchProps {
 }
 
 export function HotelSearch({ request, onSelect, onFallback }: HotelSearchProps): ReactElement {
+  const { isStacked } = useCompactLayout();
   const [searchText, setSearchText] = useState('');
   const trimmedText = searchText.trim();
   const debouncedText = useDebouncedText(trimmedText);
@@ -100,7 +103,8 @@ export function HotelSearch({ request, onSelect, onFallback }: HotelSearchProps)
   return (
     <>
       <SearchField
-        placeholder="Search hotels, or type below"
+        aria-label={SEARCH_LABEL}
+        placeholder={isStacked ? 'Search hotels' : SEARCH_LABEL}
         autoCapitalize="words"
         value={searchText}
         onChangeText={setSearchText}
