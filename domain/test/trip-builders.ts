@@ -39,6 +39,7 @@ export function buildSegment(overrides: Partial<FlightSegment> = {}): FlightSegm
     arriveTimeZone: destination.tz,
     confirmation: null,
     checkInUrl: null,
+    rotation: null,
     ...overrides,
   };
 }

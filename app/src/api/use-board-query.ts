@@ -3,6 +3,7 @@ import { type Board, boardSchema } from '@airport/domain/flights';
 import { useApiClient } from './api-client';
 import { type ApiQuery, useApiQuery } from './use-api-query';
 
+export const BOARD_QUERY_KEY = ['board'];
 export const FLIGHT_REFRESH_INTERVAL_MS = 60_000;
 
 export interface FlightQueryOptions {
@@ -20,7 +21,7 @@ export function useBoardQuery({
 }: FlightQueryOptions = {}): ApiQuery<Board> {
   const { flights } = useApiClient();
   return useApiQuery({
-    queryKey: ['board'],
+    queryKey: BOARD_QUERY_KEY,
     fetchData: () => flights.getBoard(),
     persistenceSchema: boardSchema,
     failureMessage: isSilent ? undefined : 'Couldn’t update flights',

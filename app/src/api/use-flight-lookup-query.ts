@@ -6,8 +6,10 @@ import type { FlightLookupRequest } from './flights-api';
 import { type ApiQuery, useApiQuery } from './use-api-query';
 import { FLIGHT_REFRESH_INTERVAL_MS, type FlightQueryOptions } from './use-board-query';
 
+export const LOOKUP_QUERY_NAME = 'flightLookup';
+
 export function getLookupQueryKey({ flightNumber, departureDate }: FlightLookupRequest): string[] {
-  return ['flightLookup', flightNumber, departureDate];
+  return [LOOKUP_QUERY_NAME, flightNumber, departureDate];
 }
 
 export function useFlightLookupQuery(

@@ -1,5 +1,6 @@
 import {
   findBoardLeg,
+  type FlightKey,
   flightLookupSchema,
   type FlightLookup,
   isFlightNear,
@@ -17,6 +18,10 @@ import { FLIGHT_REFRESH_INTERVAL_MS, useBoardQuery } from './use-board-query';
 import { type ObservedLeg, selectNewestObservation } from './use-flight-leg-query';
 import { getLookupQueryKey } from './use-flight-lookup-query';
 
+function getLookupCacheKey(key: FlightKey): string {
+  return getLookupQueryKey(key).join('/');
+}
+
 /**
  * Returns the newest observation of each of `savedFlights`, by index. Shares its cache with `useFlightLegQuery`.
  * A flight that the board does not list is looked up, without a failure toast: repeatedly while it is near, and
@@ -32,7 +37,7 @@ export function useFlightObservations(
 
   function createLookupOptions({ key, tripFlight }: SavedFlight): UseQueryOptions<FlightLookup> {
     const queryKey = getLookupQueryKey(key);
-    const cacheKey = queryKey.join('/');
+    const cacheKey = getLookupCacheKey(key);
     const isNear = isFlightNear(key, nowMs);
     const canBeOnBoard = board
       ? findBoardLeg(board.flights, key) !== undefined
@@ -53,14 +58,22 @@ export function useFlightObservations(
     };
   }
 
+  // The legs of one number and date share a lookup, and `useQueries` takes each query key once.
+  const optionsByCacheKey = new Map<string, UseQueryOptions<FlightLookup>>();
+  for (const savedFlight of savedFlights) {
+    const cacheKey = getLookupCacheKey(savedFlight.key);
+    if (!optionsByCacheKey.get(cacheKey)?.enabled)
+      optionsByCacheKey.set(cacheKey, createLookupOptions(savedFlight));
+  }
+  const cacheKeys = [...optionsByCacheKey.keys()];
   const lookupQueries = useQueries({
-    queries: savedFlights.map(createLookupOptions),
+    queries: [...optionsByCacheKey.values()],
     subscribed: useIsFocused(),
   });
 
-  return savedFlights.map(({ id, key }, index) => {
+  return savedFlights.map(({ id, key }) => {
     const boardLeg = board && findBoardLeg(board.flights, key);
-    const lookup = lookupQueries[index]?.data;
+    const lookup = lookupQueries[cacheKeys.indexOf(getLookupCacheKey(key))]?.data;
     const lookupLeg = lookup?.legs.find((leg) => leg.id === id);
     return selectNewestObservation([
       boardLeg && { leg: boardLeg, fetchedAt: board.fetchedAt },

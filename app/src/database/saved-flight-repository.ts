@@ -46,6 +46,7 @@ function convertSegmentToLeg(segment: FlightSegment): FlightLeg {
     number: segment.number,
     airline: segment.airline,
     departureDate: getSegmentFlightKey(segment).departureDate,
+    rotation: segment.rotation ?? undefined,
     status: 'scheduled',
     hasLiveData: false,
     origin: {

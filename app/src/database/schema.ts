@@ -50,6 +50,8 @@ export const flightSegments = sqliteTable(
     arrive: text().notNull(),
     arriveTimeZone: text().notNull(),
     checkInUrl: text(),
+    /** 2 for the number's second flight on this route and date, and so on. */
+    rotation: integer(),
   },
   (table) => [index('flight_segments_trip_id').on(table.tripId)],
 );

@@ -19,38 +19,43 @@ const ITEM_TABLES = { flight: flightSegments, hotel: hotelStays, car: carRentals
 
 type TripDetails = Pick<Trip, 'name' | 'startDate' | 'endDate'>;
 
-/** Runs four queries for any number of trips. Without `tripId`, it reads them all. */
-function selectTrips(database: Database, tripId?: string): TripWithItems[] {
-  function selectItems<Table extends (typeof ITEM_TABLES)[TripItem['kind']]>(table: Table) {
-    return database
-      .select()
-      .from(table)
-      .where(tripId === undefined ? undefined : eq(table.tripId, tripId))
-      .orderBy(asc(table.id));
-  }
+export interface TripSummary extends Pick<Trip, 'id' | 'name' | 'startDate' | 'endDate'> {
+  flightCount: number;
+  hotelCount: number;
+  carCount: number;
+}
 
-  const tripRows = database
-    .select()
+/** Returns every trip by start date, in one statement. */
+export function listTripSummaries(database: Database): TripSummary[] {
+  return database
+    .select({
+      id: trips.id,
+      name: trips.name,
+      startDate: trips.startDate,
+      endDate: trips.endDate,
+      flightCount: database.$count(flightSegments, eq(flightSegments.tripId, trips.id)),
+      hotelCount: database.$count(hotelStays, eq(hotelStays.tripId, trips.id)),
+      carCount: database.$count(carRentals, eq(carRentals.tripId, trips.id)),
+    })
     .from(trips)
-    .where(tripId === undefined ? undefined : eq(trips.id, tripId))
     .orderBy(asc(trips.startDate), asc(trips.createdAt))
     .all();
-  const tripsById = new Map<string, TripWithItems>(
-    tripRows.map((trip) => [trip.id, { ...trip, flights: [], hotels: [], cars: [] }]),
-  );
-  for (const flight of selectItems(flightSegments).all()) tripsById.get(flight.tripId)?.flights.push(flight);
-  for (const hotel of selectItems(hotelStays).all()) tripsById.get(hotel.tripId)?.hotels.push(hotel);
-  for (const car of selectItems(carRentals).all()) tripsById.get(car.tripId)?.cars.push(car);
-  return [...tripsById.values()];
 }
 
-/** Returns every trip by start date. Items are not in time order; see `sortByDeparture` and `createTimeline`. */
-export function listTrips(database: Database): TripWithItems[] {
-  return selectTrips(database);
-}
-
+/** Items are not in time order; see `sortByDeparture` and `createTimeline`. */
 export function findTrip(database: Database, tripId: string): TripWithItems | null {
-  return selectTrips(database, tripId)[0] ?? null;
+  function selectItems<Table extends (typeof ITEM_TABLES)[TripItem['kind']]>(table: Table) {
+    return database.select().from(table).where(eq(table.tripId, tripId)).orderBy(asc(table.id));
+  }
+
+  const trip = database.select().from(trips).where(eq(trips.id, tripId)).get();
+  if (!trip) return null;
+  return {
+    ...trip,
+    flights: selectItems(flightSegments).all(),
+    hotels: selectItems(hotelStays).all(),
+    cars: selectItems(carRentals).all(),
+  };
 }
 
 /** Creates the trip, or updates its name and dates. */
@@ -117,8 +122,9 @@ export function findSavedFlight(
     .where(like(flightSegments.depart, `${key.departureDate}T%`))
     .all()
     .find(
-      ({ number, from, to }) =>
+      ({ number, from, to, rotation }) =>
         flightNumbers.includes(number) &&
+        rotation === (key.rotation ?? null) &&
         // The feed leaves the code of an airport that it does not know empty.
         [from, ''].includes(key.originCode) &&
         [to, ''].includes(key.destinationCode),

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
+import { useRotationCorrection } from '../api/segment-rotation';
 import { getNowMs } from '../api/server-clock';
 import { useDatabaseWrite } from '../database/database-hooks';
 import { deleteExpiredFollowedFlights } from '../database/follow-repository';
@@ -24,6 +25,7 @@ export function NotificationProvider({ children }: PropsWithChildren): ReactElem
   const writeDatabase = useDatabaseWrite();
   const subscriptions = useSubscriptionSynchronization();
   const reminders = useReminderSynchronization();
+  useRotationCorrection();
 
   useEffect(() => {
     writeDatabase((database) => deleteExpiredFollowedFlights(database, getNowMs()));

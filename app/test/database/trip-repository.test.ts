@@ -18,7 +18,12 @@ import type { z } from 'zod';
 import { DEVICE_TIME_ZONES, setProcessTimeZone } from '../../../domain/test/process-time-zone';
 import { buildRental, buildSegment, buildStay, buildTrip } from '../../../domain/test/trip-builders';
 import { openDatabase } from '../../src/database/open-database';
-import { findOrCreateTrip, listTrips, saveTripItem } from '../../src/database/trip-repository';
+import {
+  findOrCreateTrip,
+  findTrip,
+  listTripSummaries,
+  saveTripItem,
+} from '../../src/database/trip-repository';
 import { createFakeDevice } from '../fakes/fake-device';
 import { seedTrip } from '../trips/seed-trip';
 
@@ -67,7 +72,8 @@ async function checkRoundTrip<Row>(testCase: RoundTripCase<Row>) {
   function saveAndRead(values: object) {
     const record = { ...formSchema.parse(values), id: 'item', tripId: 'summer' };
     saveTripItem(database, { kind, record } as TripItem);
-    return rowSchema.parse(listTrips(database).flatMap(getRows)[0]);
+    const trip = findTrip(database, 'summer');
+    return rowSchema.parse(trip && getRows(trip)[0]);
   }
 
   return fc.defaultReportMessage(
@@ -155,7 +161,20 @@ describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
   });
 });
 
-it('reads 500 trips with their items in 4 statements', async () => {
+it('counts the items of each trip by kind', async () => {
+  const { database } = await openSummerDatabase();
+  const flights = ['AA1', 'AA2'].map((number) => buildSegment({ number, tripId: 'winter' }));
+  const hotels = [buildStay({ tripId: 'winter' })];
+  seedTrip(database, buildTrip({ id: 'winter', startDate: '2027-01-10', flights, hotels }));
+  saveTripItem(database, { kind: 'car', record: buildRental() });
+
+  expect(listTripSummaries(database)).toMatchObject([
+    { id: 'winter', flightCount: 2, hotelCount: 1, carCount: 0 },
+    { id: 'summer', flightCount: 0, hotelCount: 0, carCount: 1 },
+  ]);
+});
+
+it('summarizes 500 trips in 1 statement', async () => {
   const { device, database } = await openSummerDatabase();
   for (let index = 1; index < 500; index += 1) {
     const ids = { id: `item-${index}`, tripId: `trip-${index}` };
@@ -171,11 +190,11 @@ it('reads 500 trips with their items in 4 statements', async () => {
   }
   const prepareSpy = jest.spyOn(device.sqlDatabase, 'prepare');
 
-  const tripCount = listTrips(database).length;
+  const tripCount = listTripSummaries(database).length;
 
   expect({ tripCount, statementCount: prepareSpy.mock.calls.length }).toEqual({
     tripCount: 500,
-    statementCount: 4,
+    statementCount: 1,
   });
 });
 

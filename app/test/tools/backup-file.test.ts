@@ -1,7 +1,9 @@
 import { parseBackup, readBackup } from '../../src/features/settings/backup-file';
 import backupV1 from './backup-v1.json';
 
-const { format: _format, version: _version, exportedAt, ...data } = backupV1;
+const { format: _format, version: _version, exportedAt, ...tables } = backupV1;
+/** The fixture has no `rotation`, which is read as null. */
+const data = { ...tables, flightSegments: tables.flightSegments.map((row) => ({ ...row, rotation: null })) };
 const BACKUP_TEXT = JSON.stringify(backupV1, null, 2);
 
 function serializeChangedBackup(changes: object) {

@@ -64,6 +64,7 @@ function createUserDataArbitrary(trips: UserData['trips'], listIds: string[]): f
       toCity: text,
       arrive: endTime,
       arriveTimeZone: timeZone,
+      rotation: fc.option(fc.integer({ min: 2, max: 99 })),
       checkInUrl: fc.option(fc.constant('https://aa.com/checkin?a=1&b=%20')),
     }),
     hotelStays: createRowsArbitrary({

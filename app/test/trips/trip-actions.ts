@@ -3,7 +3,7 @@ import type { TripWithItems } from '@airport/domain/trips';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openDatabase } from '../../src/database/open-database';
-import { listTrips } from '../../src/database/trip-repository';
+import { findTrip, listTripSummaries } from '../../src/database/trip-repository';
 import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import type { FakeDevice } from '../fakes/fake-device';
 import { advanceTime, confirmPicker, openTab, press, renderApp } from '../render-app';
@@ -77,5 +77,6 @@ export async function saveEditor() {
 }
 
 export async function readStoredTrips(device: FakeDevice) {
-  return listTrips(await openDatabase(device.services.sqlite));
+  const database = await openDatabase(device.services.sqlite);
+  return listTripSummaries(database).flatMap(({ id }) => findTrip(database, id) ?? []);
 }

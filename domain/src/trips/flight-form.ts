@@ -71,6 +71,7 @@ export const flightFormSchema = z
       toCity: values.destination.city,
       arrive: `${values.arriveDate}T${values.arriveTime}`,
       arriveTimeZone: values.destination.timeZone,
+      rotation: null,
       confirmation: values.confirmation || null,
       checkInUrl: parseWebUrl(values.checkInUrl),
     };
@@ -138,5 +139,6 @@ export function convertLegToForm(leg: FlightLeg): FlightFormValues {
 
 /** Returns undefined when the feed lacks an airport or a time. */
 export function convertLegToSegment(leg: FlightLeg): ItemDetails<FlightSegment> | undefined {
-  return flightFormSchema.safeParse(convertLegToForm(leg)).data;
+  const segment = flightFormSchema.safeParse(convertLegToForm(leg)).data;
+  return segment && { ...segment, rotation: leg.rotation ?? null };
 }

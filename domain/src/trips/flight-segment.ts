@@ -10,6 +10,7 @@ export function getSegmentFlightKey(segment: Segment): FlightKey {
     originCode: segment.from,
     destinationCode: segment.to,
     departureDate: segment.depart.slice(0, 10),
+    ...(segment.rotation && { rotation: segment.rotation }),
   };
 }
 

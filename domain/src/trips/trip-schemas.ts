@@ -1,6 +1,7 @@
 /** The stored rows. Dates are `YYYY-MM-DD`; times are `YYYY-MM-DDTHH:mm`, local to the zone stored beside them. */
 import { z } from 'zod';
 
+import { rotationSchema } from '../flights';
 import { convertToEpochMs, instantSchema, localDateSchema, timeZoneSchema } from '../time';
 import { isWebUrl } from './web-url';
 
@@ -57,6 +58,8 @@ export const flightSegmentSchema = z
     toCity: z.string(),
     arrive: localDateTimeSchema,
     arriveTimeZone: timeZoneSchema,
+    /** As in `FlightKey`. Null for the day's first flight, and until the feed has listed the flight. */
+    rotation: rotationSchema.nullable().default(null),
     checkInUrl: z.string().max(MAX_URL_LENGTH).refine(isWebUrl, 'Expected an http(s) URL').nullable(),
   })
   .refine(

@@ -3,11 +3,13 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_settings_and_response_cache.sql';
 import m0001 from './0001_trips_and_tools.sql';
+import m0002 from './0002_flight_rotation.sql';
 
 export default {
   journal,
   migrations: {
     m0000,
     m0001,
+    m0002,
   },
 };

@@ -9,7 +9,7 @@ import { FieldRow } from '../../components/forms/field-frame';
 import { PickerField } from '../../components/forms/picker-field';
 import { Text } from '../../components/text';
 import { useDatabaseQuery } from '../../database/database-hooks';
-import { listTrips } from '../../database/trip-repository';
+import { listTripSummaries } from '../../database/trip-repository';
 import { spacing } from '../../theme/metrics';
 
 interface TripFieldProps {
@@ -18,7 +18,7 @@ interface TripFieldProps {
 }
 
 export function TripField({ tripId, onChange }: TripFieldProps): ReactElement {
-  const trips = useDatabaseQuery(['packingTripOptions'], listTrips);
+  const trips = useDatabaseQuery(['trips'], listTripSummaries);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   if (trips.length === 0) {

@@ -1,5 +1,5 @@
 import { getDaysBetween } from '@airport/domain/time';
-import { formatDateRange, type TripWithItems } from '@airport/domain/trips';
+import { formatDateRange } from '@airport/domain/trips';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { IslandScene, type ScenePalette } from '../../components/island-scene';
 import { type StatusLabel, StatusPill } from '../../components/status-pill';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import type { TripSummary } from '../../database/trip-repository';
 import { radii, shadows, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { ITEM_KINDS } from './item-kinds';
@@ -28,7 +29,7 @@ function getCountdownLabel(startDate: string, todayDate: string): StatusLabel {
 }
 
 interface TripCardProps {
-  trip: TripWithItems;
+  trip: TripSummary;
   index: number;
   todayDate: string;
   onPress: (tripId: string) => void;
@@ -45,9 +46,9 @@ export const TripCard = memo(function TripCard({
   const countdown = getCountdownLabel(trip.startDate, todayDate);
   const itemCounts = (
     [
-      { kind: 'flight', count: trip.flights.length },
-      { kind: 'hotel', count: trip.hotels.length },
-      { kind: 'car', count: trip.cars.length },
+      { kind: 'flight', count: trip.flightCount },
+      { kind: 'hotel', count: trip.hotelCount },
+      { kind: 'car', count: trip.carCount },
     ] as const
   ).filter(({ count }) => count > 0);
   const countTexts = itemCounts.map(({ kind, count }) => `${count} ${kind}${count === 1 ? '' : 's'}`);

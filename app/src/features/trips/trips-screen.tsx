@@ -1,4 +1,4 @@
-import { formatDateRange, groupTrips, type TripWithItems } from '@airport/domain/trips';
+import { formatDateRange, groupTrips } from '@airport/domain/trips';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,14 +15,14 @@ import { StateView } from '../../components/state-view';
 import { Text } from '../../components/text';
 import { TextButton } from '../../components/text-button';
 import { useDatabaseQuery } from '../../database/database-hooks';
-import { listTrips } from '../../database/trip-repository';
+import { listTripSummaries, type TripSummary } from '../../database/trip-repository';
 import type { ScreenProps } from '../../navigation/route-types';
 import { spacing } from '../../theme/metrics';
 import { TripCard } from './trip-card';
 import { useTodayDate } from './trip-hooks';
 
 interface PastTripRowProps {
-  trip: TripWithItems;
+  trip: TripSummary;
   isFirst: boolean;
   isLast: boolean;
   onPress: (tripId: string) => void;
@@ -46,7 +46,7 @@ const PastTripRow = memo(function PastTripRow({
 });
 
 export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement {
-  const trips = useDatabaseQuery(['trips'], listTrips);
+  const trips = useDatabaseQuery(['trips'], listTripSummaries);
   const todayDate = useTodayDate();
   const { upcomingTrips, pastTrips } = useMemo(() => groupTrips(trips, todayDate), [trips, todayDate]);
   const openTrip = useCallback(
@@ -77,7 +77,7 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>): ReactElement 
   const pastSection = { key: 'Past', data: pastTrips };
   return (
     <TabScreen title="My Trips" accessory={<Button label="Add" icon={Plus} size="small" onPress={addTrip} />}>
-      <SectionList<TripWithItems, { key: string }>
+      <SectionList<TripSummary, { key: string }>
         testID="trip-list"
         sections={pastTrips.length > 0 ? [upcomingSection, pastSection] : [upcomingSection]}
         keyExtractor={(trip) => trip.id}

@@ -8,8 +8,10 @@ import {
   type ItemDetails,
   type TripWithItems,
 } from '@airport/domain/trips';
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
+import { resolveCachedRotation } from '../../../api/segment-rotation';
 import { createId } from '../../../database/create-id';
 import { useDatabase, useDatabaseWrite } from '../../../database/database-hooks';
 import {
@@ -40,6 +42,7 @@ function createInitialValues(draft: Draft, trip: TripWithItems | null): FlightFo
 }
 
 export function FlightEditorScreen({ navigation, route }: ScreenProps<'FlightEditor'>): ReactElement {
+  const queryClient = useQueryClient();
   const database = useDatabase();
   const writeDatabase = useDatabaseWrite();
   const [draft, setDraft] = useState<Draft>(() => ({
@@ -51,6 +54,15 @@ export function FlightEditorScreen({ navigation, route }: ScreenProps<'FlightEdi
   const isEditing = route.params?.itemId !== undefined;
   // A user who started from a flight has chosen no trip dates, so the trip grows with each further flight.
   const isTripImplicit = route.params?.tripId === undefined;
+
+  /** The form has no rotation field. An edit keeps the stored one while the number, route and date are unchanged. */
+  function assignRotation(formDetails: ItemDetails<FlightSegment>): ItemDetails<FlightSegment> {
+    const stored = trip?.flights.find(({ id }) => id === draft.itemId);
+    const edited = { ...formDetails, rotation: stored?.rotation ?? null };
+    const details =
+      stored && getSegmentFlightId(stored) === getSegmentFlightId(edited) ? edited : formDetails;
+    return { ...details, rotation: resolveCachedRotation(queryClient, details) };
+  }
 
   function isDuplicate(details: ItemDetails<FlightSegment>): boolean {
     if (!trip) return findSavedFlight(database, getSegmentFlightKey(details)) !== null;
@@ -96,8 +108,8 @@ export function FlightEditorScreen({ navigation, route }: ScreenProps<'FlightEdi
       title={isEditing ? 'Edit flight' : 'Add flight'}
       initialValues={createInitialValues(draft, trip)}
       trip={isTripImplicit ? null : trip}
-      isDuplicate={isDuplicate}
-      onSave={saveFlight}
+      isDuplicate={(details) => isDuplicate(assignRotation(details))}
+      onSave={(details) => saveFlight(assignRotation(details))}
       onSaved={closeAfterEdit}
     />
   );

@@ -1,4 +1,4 @@
-import { createFlightId, getLegProgress } from '@airport/domain/flights';
+import { getLegProgress } from '@airport/domain/flights';
 import { formatDuration, getMinutesBetween } from '@airport/domain/time';
 import {
   type FlightSegment,
@@ -7,6 +7,7 @@ import {
   getCheckInUrl,
   getDepartureMs,
   getLocalZoneAbbreviation,
+  getSegmentFlightId,
   getSegmentPhase,
 } from '@airport/domain/trips';
 import { useNavigation } from '@react-navigation/native';
@@ -14,7 +15,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSegmentFlightKey } from '../../../api/use-segment-flight-key';
 import { Button } from '../../../components/button';
 import {
   type EndpointTimes,
@@ -54,7 +54,7 @@ export function FlightCard({ segment, onEdit, onDelete }: FlightCardProps): Reac
   const openUrl = useOpenUrl();
   const { nowMs, live, retimedSegment, isUnlisted } = useSegmentStatus(segment);
   const leg = live?.leg;
-  const flightId = createFlightId(useSegmentFlightKey(segment));
+  const flightId = getSegmentFlightId(segment);
   const title = formatSegmentTitle(segment);
   const departure =
     (leg && getEndpointTimes(leg, 'origin')) ?? createSavedTimes(segment.depart, segment.departTimeZone);

@@ -4,11 +4,11 @@ import {
   type FlightSegment,
   getDepartureMs,
   getRetimedSegment,
+  getSegmentFlightKey,
   getSegmentPhase,
 } from '@airport/domain/trips';
 
 import { useFlightLegQuery } from '../../../api/use-flight-leg-query';
-import { useSegmentFlightKey } from '../../../api/use-segment-flight-key';
 import { isQueryCurrent } from '../../../components/flights/data-age-notice';
 import { getFlightStatusLabel } from '../../../components/flights/flight-status-label';
 import type { StatusLabel } from '../../../components/status-pill';
@@ -28,7 +28,7 @@ interface SegmentStatus {
 export function useSegmentStatus(segment: FlightSegment): SegmentStatus {
   const nowMs = useNowMs();
   const phase = getSegmentPhase(segment, nowMs);
-  const legQuery = useFlightLegQuery(useSegmentFlightKey(segment), {
+  const legQuery = useFlightLegQuery(getSegmentFlightKey(segment), {
     isEnabled: phase !== 'past',
     isPolling: phase === 'live',
     isSilent: true,

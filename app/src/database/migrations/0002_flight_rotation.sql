@@ -1,0 +1,1 @@
+ALTER TABLE `flight_segments` ADD `rotation` integer;
