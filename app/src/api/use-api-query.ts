@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { z } from 'zod';
 
+import { hideToast } from '../components/toast';
 import { useDatabase } from '../database/database-hooks';
 import { getCachedResponse, saveCachedResponse } from '../database/response-cache-repository';
 import { useIsOffline } from './use-is-offline';
@@ -71,6 +73,9 @@ export function useApiQuery<Data>(options: ApiQueryOptions<Data>): ApiQuery<Data
   const hasLastRequestFailed = query.isError || (query.data === undefined && query.errorUpdateCount > 0);
   // Only the user repeats a metered request, so its progress replaces the error.
   const isRepeatedByUser = options.isMetered && query.isFetching;
+  useEffect(() => {
+    if (isRepeatedByUser && options.failureMessage) hideToast(options.failureMessage);
+  }, [isRepeatedByUser, options.failureMessage]);
 
   return {
     data: query.data,
