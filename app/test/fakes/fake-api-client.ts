@@ -25,20 +25,16 @@ export function createFakeApiClient({ flights = [] }: { flights?: Flight[] } = {
       getFlightBookingUrl: createApiClient('http://127.0.0.1:9').fares.getFlightBookingUrl,
     },
     travel: {
-      getRates: jest
-        .fn()
-        .mockImplementation(async () => ({
-          base: 'USD',
-          rates: { USD: 1, EUR: 0.9 },
-          fetchedAt: new Date().toISOString(),
-        })),
-      getWeather: jest
-        .fn()
-        .mockImplementation(async () => ({
-          observation: null,
-          warnings: [],
-          fetchedAt: new Date().toISOString(),
-        })),
+      getRates: jest.fn().mockImplementation(async () => ({
+        base: 'USD',
+        rates: { USD: 1, EUR: 0.9 },
+        fetchedAt: new Date().toISOString(),
+      })),
+      getWeather: jest.fn().mockImplementation(async () => ({
+        observation: null,
+        warnings: [],
+        fetchedAt: new Date().toISOString(),
+      })),
     },
     subscriptions: {
       putSubscription: jest.fn().mockResolvedValue(undefined),
