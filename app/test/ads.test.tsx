@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openTab, press, renderApp } from './render-app';
+import { openTab, pressElement, renderApp } from './render-app';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
@@ -25,7 +25,7 @@ it.each(['Home', 'Flights', 'Explore'] as const)('shows a loaded ad on the %s ta
 
 it.each(['Emergency', 'My Trips', 'Currency', 'Deals'])('shows no ad on %s', async (tile) => {
   await renderApp();
-  await press(tile);
+  await pressElement(tile);
 
   await act(async () => loadAllAds());
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildFlight } from '../../domain/test/builders';
 import { createFakeDevice } from './fakes/fake-device';
 import { getRowLabels, openFirstFlight, renderBoard } from './flights/board-actions';
-import { openTab, press, renderApp } from './render-app';
+import { openTab, pressElement, renderApp } from './render-app';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -21,7 +21,7 @@ it('opens on Retry after the database failed to open', async () => {
   await renderApp({ device });
   expect(screen.getByText('Couldn’t open your data')).toBeOnTheScreen();
 
-  await press('Retry');
+  await pressElement('Retry');
 
   expect(await screen.findByText('Cyril E. King Airport')).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ it('shows the error boundary when a screen throws', async () => {
   await renderBoard([buildFlight()], { components: { MapView: ThrowingMapView } });
   await openFirstFlight();
 
-  await press('Track');
+  await pressElement('Track');
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });

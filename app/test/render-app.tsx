@@ -38,13 +38,13 @@ export async function setAppState(state: AppStateStatus) {
 }
 
 /** Presses the visible element with this text or accessibility label, and lets its effects finish. */
-export async function press(name: string | RegExp) {
+export async function pressElement(name: string | RegExp) {
   fireEvent.press(screen.queryByLabelText(name) ?? (await screen.findByText(name)));
   await advanceTime(50);
 }
 
 export async function openTab(title: 'Home' | 'Flights' | 'Trips' | 'Tools' | 'Explore') {
-  await press(`${title} tab`);
+  await pressElement(`${title} tab`);
 }
 
 /** Confirms `value` (`YYYY-MM-DD` or `HH:mm`) in the open date or time picker. */

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { chooseDate, renderDeals, searchMiami } from '../deals/deals-actions';
 import { createFakeDevice } from '../fakes/fake-device';
-import { press, renderApp } from '../render-app';
+import { pressElement, renderApp } from '../render-app';
 
 it('search rule: the "to" field is required', async () => {
   const { fares } = await renderDeals();
 
-  await press('Search fares');
+  await pressElement('Search fares');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose where you’re flying to.');
   expect(fares.searchFares).not.toHaveBeenCalled();
@@ -37,7 +37,7 @@ it('search rule: the return date must not precede the depart date', async () => 
 it.each(['Deals', 'Next flight'])('offline rule: %s shows "Needs connection"', async (tileLabel) => {
   await renderApp({ device: await createFakeDevice({ isOnline: false }) });
 
-  await press(tileLabel);
+  await pressElement(tileLabel);
 
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { createFakeDevice } from '../fakes/fake-device';
 import { getPlaceLabels, renderExplore } from '../guide/explore-actions';
-import { advanceTime, press } from '../render-app';
+import { advanceTime, pressElement } from '../render-app';
 
 it('check 9, location denied: places are listed without distances', async () => {
   const device = await createFakeDevice();
@@ -11,7 +11,7 @@ it('check 9, location denied: places are listed without distances', async () => 
   });
   await renderExplore({ device });
 
-  await press('Use location');
+  await pressElement('Use location');
   await advanceTime(50);
 
   expect(getPlaceLabels()).toHaveLength(13);

@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { buildFlight } from '../../../domain/test/builders';
 import { buildBoard } from '../fakes/fake-api-client';
 import { getRowLabels, openFirstFlight, pullToRefresh, renderBoard } from '../flights/board-actions';
-import { press } from '../render-app';
+import { pressElement } from '../render-app';
 
 it('check 7, board refresh: pull to refresh lists 3 departures sorted by scheduled time', async () => {
   const { apiClient } = await renderBoard([]);
-  await press('Departures');
+  await pressElement('Departures');
   apiClient.flights.getBoard.mockResolvedValue(
     buildBoard([
       buildFlight({ direction: 'dep', number: 'AA3', scheduled: '2027-01-10T21:00:00Z' }),
@@ -29,7 +29,7 @@ it('check 8, no live position: the map centers on the airport and shows "No live
   await renderBoard([buildFlight({ status: 'departed' })]);
   await openFirstFlight();
 
-  await press('Track');
+  await pressElement('Track');
 
   expect(screen.getByText('No live position')).toBeOnTheScreen();
   expect(screen.getByTestId('map').props.camera.center).toEqual({ lat: 18.337306, lon: -64.973333 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '../render-app';
+import { pressElement } from '../render-app';
 import { createRatesApiClient, openTool, renderTool, typeAmount } from '../tools/tool-actions';
 
 it('check 4, currency conversion: 100 USD at 0.9 is 90.00 EUR', async () => {
@@ -28,7 +28,7 @@ it('check 5, currency offline: stored rates convert, under the "as of" banner', 
 it('check 12, emergency call: the police number opens the dialer with 911', async () => {
   const { services } = await renderTool('Emergency');
 
-  await press('Police, call 911');
+  await pressElement('Police, call 911');
 
   expect(services.links.openUrl.mock.calls).toEqual([['tel:911']]);
 });

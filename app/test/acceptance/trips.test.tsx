@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRental, buildSegment, buildStay, buildTrip } from '../../../domain/test/trip-builders';
 import { packingLists } from '../../src/database/schema';
-import { advanceTime, press } from '../render-app';
+import { advanceTime, pressElement } from '../render-app';
 import {
   pickValue,
   readStoredTrips,
@@ -14,7 +14,7 @@ import {
 
 it('check 1, new trip on a fresh install: "Summer", June 1 to 7, appears under Upcoming', async () => {
   await renderTrips();
-  await press('Add');
+  await pressElement('Add');
   await typeText('Trip name', 'Summer');
   await pickValue('Start date', '2027-06-01');
   await pickValue('End date', '2027-06-07');
@@ -28,7 +28,7 @@ it('check 1, new trip on a fresh install: "Summer", June 1 to 7, appears under U
 
 it('check 2, invalid hotel dates: a check-out before the check-in blocks saving with an inline error', async () => {
   const { device } = await renderTripDetail(buildTrip());
-  await press('Add hotel');
+  await pressElement('Add hotel');
   await typeText('Name', 'Harbour View Inn');
   await pickValue('Check-in', '2027-06-05');
   await pickValue('Check-out', '2027-06-03');
@@ -44,7 +44,7 @@ it('check 3, share a trip: the share sheet opens with a flight and a car in time
     buildTrip({ cars: [buildRental()], flights: [buildSegment()] }),
   );
 
-  await press('Share');
+  await pressElement('Share');
 
   expect(services.sharing.shareFile).toHaveBeenCalledWith({
     fileName: 'Summer.txt',
@@ -61,9 +61,9 @@ it('check 11, delete a trip: its items are gone, and its packing list remains un
   const { device } = await renderTripDetail(trip, {
     seedDatabase: (database) => database.insert(packingLists).values(list).run(),
   });
-  await press('Edit trip');
+  await pressElement('Edit trip');
 
-  await press('Delete trip');
+  await pressElement('Delete trip');
   await advanceTime(50);
 
   const itemQuery =

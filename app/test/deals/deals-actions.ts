@@ -2,7 +2,7 @@ import type { FareOffer } from '@airport/domain/fares';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeApiClient } from '../fakes/fake-api-client';
-import { advanceTime, confirmPicker, DEFAULT_NOW, press, renderApp } from '../render-app';
+import { advanceTime, confirmPicker, DEFAULT_NOW, pressElement, renderApp } from '../render-app';
 
 export const MIAMI_SEARCH = {
   originCode: 'STT',
@@ -50,18 +50,18 @@ export async function renderDeals(options: Parameters<typeof renderApp>[0] = {})
     fetchedAt: DEFAULT_NOW,
   });
   const app = await renderApp({ ...options, apiClient });
-  await press('Deals');
+  await pressElement('Deals');
   return { ...app, fares: apiClient.fares };
 }
 
 export async function chooseDate(fieldLabel: 'Depart' | 'Return (optional)', date: string) {
-  await press(fieldLabel);
+  await pressElement(fieldLabel);
   await confirmPicker(date);
 }
 
 export async function searchMiami() {
-  await press('Miami');
-  await press('Search fares');
+  await pressElement('Miami');
+  await pressElement('Search fares');
   // Validation is asynchronous, so the request starts only after the press has finished.
   await advanceTime(50);
 }

@@ -2,16 +2,16 @@ import type { FareSearch } from '@airport/domain/fares';
 import { act, screen } from '@testing-library/react-native';
 
 import { DealsScreen } from '../../src/features/deals/deals-screen';
-import { advanceTime, press } from '../render-app';
+import { advanceTime, pressElement } from '../render-app';
 import { chooseDate, getOfferLabels, MIAMI_SEARCH, renderDeals, searchMiami } from './deals-actions';
 
 describe('form', () => {
   it('swaps the airports', async () => {
     const { fares } = await renderDeals();
-    await press('Miami');
+    await pressElement('Miami');
 
-    await press('Swap airports');
-    await press('Search fares');
+    await pressElement('Swap airports');
+    await pressElement('Search fares');
 
     expect(fares.searchFares).toHaveBeenCalledWith({
       ...MIAMI_SEARCH,
@@ -24,7 +24,7 @@ describe('form', () => {
     const { fares } = await renderDeals();
     await chooseDate('Return (optional)', '2027-01-15');
 
-    await press('Remove return');
+    await pressElement('Remove return');
     await searchMiami();
 
     expect(fares.searchFares).toHaveBeenCalledWith(MIAMI_SEARCH);
@@ -32,9 +32,9 @@ describe('form', () => {
 
   it('clears an error when its field is corrected', async () => {
     await renderDeals();
-    await press('Search fares');
+    await pressElement('Search fares');
 
-    await press('Miami');
+    await pressElement('Miami');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -50,7 +50,7 @@ describe('form', () => {
 
   it('keeps its values while offline', async () => {
     const { setOnline } = await renderDeals();
-    await press('Miami');
+    await pressElement('Miami');
 
     await setOnline(false);
     await setOnline(true);

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
-import { advanceTime, openTab, press, setAppState } from '../render-app';
+import { advanceTime, openTab, pressElement, setAppState } from '../render-app';
 import {
   buildFareResults,
   buildOffer,
@@ -18,7 +18,7 @@ import {
 describe('results', () => {
   it('states times, stops, duration, the price per person and the total', async () => {
     await renderDeals();
-    await press('Increase passengers');
+    await pressElement('Increase passengers');
 
     await searchMiami();
 
@@ -66,7 +66,7 @@ describe('results', () => {
     const { services } = await renderDeals();
     await searchMiami();
 
-    await press(/^Book American/);
+    await pressElement(/^Book American/);
 
     expect(services.links.openUrl).toHaveBeenCalledWith('http://127.0.0.1:9/fares/book?offerId=offer-1');
   });
@@ -75,7 +75,7 @@ describe('results', () => {
     const { fares } = await renderDeals();
     await searchMiami();
 
-    await press('Tuesday, January 12, from $164, lowest');
+    await pressElement('Tuesday, January 12, from $164, lowest');
 
     expect(fares.searchFares).toHaveBeenLastCalledWith({ ...MIAMI_SEARCH, departureDate: '2027-01-12' });
     expect(fares.getNearbyFares).toHaveBeenCalledTimes(1);
@@ -84,9 +84,9 @@ describe('results', () => {
   it('edits the search with the date that is selected in the chart', async () => {
     await renderDeals();
     await searchMiami();
-    await press(/^Tuesday, January 12/);
+    await pressElement(/^Tuesday, January 12/);
 
-    await press('Edit search');
+    await pressElement('Edit search');
 
     expect(screen.getByText('Tue, Jan 12')).toBeOnTheScreen();
   });
@@ -133,7 +133,7 @@ describe('results', () => {
     fares.searchFares.mockImplementation(searchFares);
     await searchMiami();
 
-    await press('Search on Skyscanner');
+    await pressElement('Search on Skyscanner');
 
     expect(screen.getByText(stateText)).toBeOnTheScreen();
     expect(services.links.openUrl).toHaveBeenCalledWith(LIVE_SEARCH_URL);
@@ -163,10 +163,10 @@ describe('billed requests', () => {
   it('reuses the results of an identical search for 15 minutes', async () => {
     const { fares } = await renderDeals();
     await searchMiami();
-    await press('Edit search');
+    await pressElement('Edit search');
     await advanceTime(14 * MINUTE_MS);
 
-    await press('Search fares');
+    await pressElement('Search fares');
 
     expect(screen.getByText('Approximate prices, checked 14 min ago')).toBeOnTheScreen();
     expect(fares.searchFares).toHaveBeenCalledTimes(1);
@@ -178,7 +178,7 @@ describe('billed requests', () => {
     await advanceTime(16 * MINUTE_MS);
     fares.searchFares.mockResolvedValue(buildFareResults([buildOffer({ price: 240 })]));
 
-    await press('Update');
+    await pressElement('Update');
 
     expect(getOfferLabels()[0]).toContain('$240 per person');
   });
@@ -187,9 +187,9 @@ describe('billed requests', () => {
     const { fares } = await renderDeals();
     fares.searchFares.mockRejectedValueOnce(SERVER_ERROR).mockReturnValueOnce(new Promise(() => {}));
     await searchMiami();
-    await press(/^Edit/);
+    await pressElement(/^Edit/);
 
-    await press('Search fares');
+    await pressElement('Search fares');
     await advanceTime(50);
 
     expect(screen.queryByText(/^Couldn’t/)).not.toBeOnTheScreen();
@@ -201,7 +201,7 @@ describe('billed requests', () => {
     fares.searchFares.mockRejectedValueOnce(SERVER_ERROR);
     await searchMiami();
 
-    await press('Retry');
+    await pressElement('Retry');
 
     expect(getOfferLabels()).toHaveLength(1);
   });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFlight } from '../../../domain/test/builders';
 import { createFakeApiClient } from '../fakes/fake-api-client';
-import { press, renderApp } from '../render-app';
+import { pressElement, renderApp } from '../render-app';
 
 const IMMINENT_FLIGHT = buildFlight({ direction: 'dep', number: 'AA1', scheduled: '2027-01-10T17:40:00Z' });
 const AFTERNOON_FLIGHT = buildFlight({ direction: 'dep', number: 'AA2', scheduled: '2027-01-10T20:30:00Z' });
@@ -18,7 +18,7 @@ const MORNING_FLIGHT = buildFlight({
 
 async function renderNextFlight(flights: Flight[], now?: string) {
   const app = await renderApp({ apiClient: createFakeApiClient({ flights }), now });
-  await press('Next flight');
+  await pressElement('Next flight');
   return app;
 }
 
@@ -73,7 +73,7 @@ it('filters by destination', async () => {
 it('opens the booking link of the pressed flight', async () => {
   const { services } = await renderNextFlight([AFTERNOON_FLIGHT, MORNING_FLIGHT]);
 
-  await press('Book DL 3 to Atlanta');
+  await pressElement('Book DL 3 to Atlanta');
 
   expect(services.links.openUrl).toHaveBeenCalledWith(
     'http://127.0.0.1:9/fares/book?flightNumber=DL3&originCode=STT&destinationCode=ATL&departureDate=2027-01-11',
@@ -84,7 +84,7 @@ it('opens Deals with the filtered destination', async () => {
   await renderNextFlight([MORNING_FLIGHT]);
   selectDestination('Atlanta');
 
-  await press('Search later dates');
+  await pressElement('Search later dates');
 
   expect(screen.getByText('ATL · Atlanta')).toBeOnTheScreen();
 });

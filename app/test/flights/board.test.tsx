@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { buildFlight, buildLeg } from '../../../domain/test/builders';
 import { buildBoard, createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
-import { advanceTime, confirmPicker, DEFAULT_NOW, openTab, press, setAppState } from '../render-app';
+import { advanceTime, confirmPicker, DEFAULT_NOW, openTab, pressElement, setAppState } from '../render-app';
 import { getRowLabels, renderBoard, searchBoard } from './board-actions';
 
 const MINUTE_MS = 60_000;
@@ -106,7 +106,7 @@ describe('search', () => {
     await renderBoard([buildFlight({ direction: 'dep' }), ATLANTA_FLIGHT]);
     searchBoard('miami');
 
-    await press('Show departures');
+    await pressElement('Show departures');
 
     expect(getRowLabels()).toEqual([expect.stringContaining('AA 943 to Miami')]);
   });
@@ -123,10 +123,10 @@ describe('search', () => {
   it('looks up a number that is not on the board for the chosen date', async () => {
     const { apiClient } = await renderBoard([ATLANTA_FLIGHT]);
     searchBoard('aa 943');
-    await press('Look up AA 943');
+    await pressElement('Look up AA 943');
     apiClient.flights.lookUpFlight.mockResolvedValue({ legs: [buildLeg()], fetchedAt: DEFAULT_NOW });
 
-    await press('Other date');
+    await pressElement('Other date');
     await confirmPicker('2027-02-01');
 
     expect(apiClient.flights.lookUpFlight).toHaveBeenLastCalledWith({
@@ -206,7 +206,7 @@ describe('old data and failures', () => {
     await renderBoard([], { apiClient });
     apiClient.flights.getBoard.mockResolvedValue(buildBoard([buildFlight()]));
 
-    await press('Retry');
+    await pressElement('Retry');
 
     expect(getRowLabels()).toHaveLength(1);
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFlight, buildLeg } from '../../../domain/test/builders';
 import { buildBoard } from '../fakes/fake-api-client';
-import { advanceTime, press } from '../render-app';
+import { advanceTime, pressElement } from '../render-app';
 import { openFirstFlight, renderBoard } from './board-actions';
 
 const REFRESH_WAIT_MS = 61_000;
@@ -83,7 +83,7 @@ it('keeps the last status of a flight that is no longer in the feed', async () =
 it('shares the status as text', async () => {
   const { services } = await renderDetail(buildFlight({ estimated: '2027-01-10T18:12:00Z', gate: '4' }));
 
-  await press('Share flight status');
+  await pressElement('Share flight status');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     [
@@ -97,8 +97,8 @@ it('shares the status as text', async () => {
 it('searches fares for the route of a cancelled flight', async () => {
   const { apiClient } = await renderDetail(buildFlight({ status: 'cancelled' }));
 
-  await press('Find another flight');
-  await press(/^Search/);
+  await pressElement('Find another flight');
+  await pressElement(/^Search/);
 
   expect(apiClient.fares.searchFares.mock.lastCall?.[0]).toMatchObject({
     originCode: 'MIA',

@@ -5,7 +5,7 @@ import { buildFlight, buildLeg, buildPosition } from '../../../domain/test/build
 import { ApiError } from '../../src/api/api-error';
 import { createFakeApiClient } from '../fakes/fake-api-client';
 import { HangingMapView } from '../fakes/fake-platform-components';
-import { advanceTime, confirmPicker, DEFAULT_NOW, press, renderApp } from '../render-app';
+import { advanceTime, confirmPicker, DEFAULT_NOW, pressElement, renderApp } from '../render-app';
 import { getRowLabels, openFirstFlight, renderBoard } from './board-actions';
 
 const AIRBORNE_FLIGHT = buildFlight({ status: 'departed', estimated: '2027-01-10T17:31:00Z' });
@@ -19,7 +19,7 @@ async function renderTracker(
   const { getPosition } = app.apiClient.positionSource;
   getPosition.mockResolvedValue(position);
   await openFirstFlight();
-  await press('Track');
+  await pressElement('Track');
   return { ...app, getPosition };
 }
 
@@ -143,11 +143,11 @@ describe('without a position', () => {
       destination: { scheduled: '2027-01-31T17:30:00Z' },
     });
     await renderApp({ apiClient });
-    await press('Tracker');
+    await pressElement('Tracker');
     fireEvent.changeText(screen.getByLabelText('Any flight number'), 'aa778');
-    await press('Look up AA 778');
+    await pressElement('Look up AA 778');
     apiClient.flights.lookUpFlight.mockResolvedValue({ legs: [leg], fetchedAt: DEFAULT_NOW });
-    await press('Other date');
+    await pressElement('Other date');
     await confirmPicker('2027-01-31');
 
     await openFirstFlight();
@@ -180,7 +180,7 @@ it('lists only the flights in the air behind the Tracker tile', async () => {
     apiClient: createFakeApiClient({ flights: [AIRBORNE_FLIGHT, buildFlight({ number: 'AA831' })] }),
   });
 
-  await press('Tracker');
+  await pressElement('Tracker');
 
   expect(getRowLabels()).toEqual([expect.stringContaining('AA 943')]);
 });

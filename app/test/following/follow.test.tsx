@@ -5,7 +5,7 @@ import { ApiError } from '../../src/api/api-error';
 import { setFlightFollowed } from '../../src/database/follow-repository';
 import { SERVER_ERROR } from '../fakes/fake-api-client';
 import { openFirstFlight, renderBoard } from '../flights/board-actions';
-import { advanceTime, openTab, press, renderApp, setAppState } from '../render-app';
+import { advanceTime, openTab, pressElement, renderApp, setAppState } from '../render-app';
 import { createPermittedDevice } from './saved-flights';
 
 const FLIGHT_ID = 'AA943-MIA-STT-2027-01-10';
@@ -25,7 +25,7 @@ async function renderDetail() {
 }
 
 async function toggleFollow() {
-  await press('Follow this flight');
+  await pressElement('Follow this flight');
   await advanceTime(50);
   await advanceTime(50);
 }
@@ -123,7 +123,7 @@ it('shows a failure until Retry succeeds', async () => {
   await toggleFollow();
   expect(screen.getByText('Couldn’t turn on alerts.')).toBeOnTheScreen();
 
-  await press('Retry');
+  await pressElement('Retry');
 
   expect(putSubscription).toHaveBeenCalledTimes(2);
   expect(screen.queryByText('Couldn’t turn on alerts.')).toBeNull();
@@ -163,7 +163,7 @@ describe('with notifications denied', () => {
     const { services } = await renderDeniedFollow();
     expect(screen.getByText('Notifications are off, so you won’t get alerts.')).toBeOnTheScreen();
 
-    await press('Settings');
+    await pressElement('Settings');
 
     expect(services.links.openSystemSettings).toHaveBeenCalledTimes(1);
   });

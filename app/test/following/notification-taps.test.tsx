@@ -4,7 +4,7 @@ import { buildFlight } from '../../../domain/test/builders';
 import { createFakeApiClient } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
 import { getRowLabels, openFirstFlight, renderBoard } from '../flights/board-actions';
-import { advanceTime, openTab, press, renderApp } from '../render-app';
+import { advanceTime, openTab, pressElement, renderApp } from '../render-app';
 
 const FLIGHT_ID = 'AA943-MIA-STT-2027-01-10';
 
@@ -27,7 +27,7 @@ describe('a tap on a notification', () => {
   it('opens the flight while the tracker shows another one', async () => {
     const { services } = await renderBoard([buildFlight(), buildFlight({ number: 'AA778', gate: '7' })]);
     await openFirstFlight();
-    await press('Track');
+    await pressElement('Track');
 
     await act(async () =>
       services.notifications.subscribeToTaps.mock.lastCall?.[0]('AA778-MIA-STT-2027-01-10'),

@@ -4,7 +4,7 @@ import { synchronizeClock } from '../../src/api/server-clock';
 import { saveSettings } from '../../src/database/settings-repository';
 import type { Reminder } from '../../src/platform/platform-services';
 import type { FakeDevice } from '../fakes/fake-device';
-import { advanceTime, confirmPicker, openTab, press, renderApp } from '../render-app';
+import { advanceTime, confirmPicker, openTab, pressElement, renderApp } from '../render-app';
 import { createPermittedDevice, INBOUND_SEGMENT, insertTrip } from './saved-flights';
 
 const NOW = '2027-01-05T17:00:00Z';
@@ -19,7 +19,7 @@ const ONWARD_SEGMENT = {
 async function renderTrip(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ now: NOW, seedDatabase: insertTrip, ...options });
   await openTab('Trips');
-  await press('Winter');
+  await pressElement('Winter');
   return app;
 }
 
@@ -31,7 +31,7 @@ async function renderFollowedTrip() {
 }
 
 async function pressAndSynchronize(name: string | RegExp) {
-  await press(name);
+  await pressElement(name);
   await advanceTime(50);
   await advanceTime(50);
 }
@@ -80,8 +80,8 @@ it('moves the reminder with the travel time', async () => {
 
 it('moves the reminder with an edited departure time', async () => {
   const { device } = await renderTrip({ device: await createPermittedDevice() });
-  await press('Edit AA 1391 to Miami');
-  await press(/^Departure time/);
+  await pressElement('Edit AA 1391 to Miami');
+  await pressElement(/^Departure time/);
   await confirmPicker('15:05');
 
   await pressAndSynchronize('Save');
@@ -105,7 +105,7 @@ it('schedules no reminder while they are off in Settings', async () => {
 it('removes the subscriptions and reminders of a deleted trip', async () => {
   const { device, apiClient } = await renderFollowedTrip();
 
-  await press('Edit trip');
+  await pressElement('Edit trip');
   await pressAndSynchronize('Delete trip');
 
   expect(apiClient.subscriptions.deleteSubscription).toHaveBeenCalledTimes(1);

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../fakes/fake-device';
-import { press, renderApp } from '../render-app';
+import { pressElement, renderApp } from '../render-app';
 
 async function renderAirport(deviceOptions?: Parameters<typeof createFakeDevice>[0]) {
   const app = await renderApp({ device: await createFakeDevice(deviceOptions) });
-  await press('Airport');
+  await pressElement('Airport');
   return app;
 }
 
@@ -16,7 +16,7 @@ function pressRepeatedly(label: string, pressCount: number) {
 it('shows a section offline', async () => {
   await renderAirport({ isOnline: false });
 
-  await press('Parking');
+  await pressElement('Parking');
 
   expect(screen.getByLabelText('Level 2: Public, covered')).toBeOnTheScreen();
 });
@@ -24,36 +24,36 @@ it('shows a section offline', async () => {
 it('shows times in the 24-hour format of the settings', async () => {
   await renderAirport({ locale: { uses24hClock: true } });
 
-  await press('Terminals');
+  await pressElement('Terminals');
 
   expect(screen.getByText(/open from 06:00 to 23:00/)).toBeOnTheScreen();
 });
 
 it('dials a phone number', async () => {
   const { services } = await renderAirport();
-  await press('Contacts');
+  await pressElement('Contacts');
 
-  await press(/^Call Cyril E. King Airport/);
+  await pressElement(/^Call Cyril E. King Airport/);
 
   expect(services.links.openUrl).toHaveBeenCalledWith('tel:+13407745100');
 });
 
 it('opens a link', async () => {
   const { services } = await renderAirport();
-  await press('Contacts');
+  await pressElement('Contacts');
 
-  await press('Airport website');
+  await pressElement('Airport website');
 
   expect(services.links.openUrl).toHaveBeenCalledWith('https://www.viport.com/cekastt');
 });
 
 it('totals $63 for three people with four bags to Red Hook by day', async () => {
   await renderAirport();
-  await press('Ground transport');
-  await press('Taxi fare calculator');
-  await press(/^Destination/);
+  await pressElement('Ground transport');
+  await pressElement('Taxi fare calculator');
+  await pressElement(/^Destination/);
   fireEvent.changeText(screen.getByLabelText('Resort, beach or area'), 'red hook');
-  await press('Red Hook (St. John ferry)');
+  await pressElement('Red Hook (St. John ferry)');
 
   pressRepeatedly('Increase passengers', 2);
   pressRepeatedly('Increase bags', 4);
@@ -63,9 +63,9 @@ it('totals $63 for three people with four bags to Red Hook by day', async () => 
 
 it('adds the night surcharge', async () => {
   await renderAirport();
-  await press('Taxi fares');
+  await pressElement('Taxi fares');
 
-  await press('Night ride');
+  await pressElement('Night ride');
 
   expect(screen.getByLabelText('Total $14. Fares $11, Bags $0, Night $3')).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ it('adds the night surcharge', async () => {
 it('states the date of the tariff', async () => {
   await renderAirport();
 
-  await press('Taxi fares');
+  await pressElement('Taxi fares');
 
   expect(screen.getByText('Taxicab Commission rates of Oct 24, 2022')).toBeOnTheScreen();
 });

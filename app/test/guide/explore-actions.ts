@@ -23,13 +23,13 @@ export function getPlaceLabels(): string[] {
   return screen.queryAllByTestId('place-row').map((row) => String(row.props.accessibilityLabel));
 }
 
-export async function search(searchText: string) {
+export async function searchExplore(searchText: string) {
   fireEvent.changeText(screen.getByLabelText('Search places and tips'), searchText);
   await advanceTime(50);
 }
 
 export async function openPlace(name: string) {
-  await search(name);
+  await searchExplore(name);
   fireEvent.press(screen.getByLabelText(new RegExp(`^${name}(,| \\()`)));
   await advanceTime(50);
 }

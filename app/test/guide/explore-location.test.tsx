@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp, setAppState } from '../render-app';
+import { advanceTime, pressElement, renderApp, setAppState } from '../render-app';
 import { createDeviceWithPermission, getPlaceLabels, renderExplore } from './explore-actions';
 
 const NEAREST_BEACH_LABEL = 'Magens Bay, Calm water and white sand, 1.4 mi';
@@ -20,7 +20,7 @@ it('does not prompt until the user asks for distances', async () => {
 it('lists the nearest place first once the user grants the permission', async () => {
   await renderExplore();
 
-  await press('Use location');
+  await pressElement('Use location');
   await advanceTime(50);
 
   expect(getPlaceLabels()[0]).toBe(NEAREST_BEACH_LABEL);
@@ -40,7 +40,7 @@ it('shows distances offline, in the units of the settings', async () => {
 it('offers the system settings after a denial', async () => {
   const { services } = await renderExplore({ device: await createDeviceWithPermission('denied') });
 
-  await press('Settings');
+  await pressElement('Settings');
 
   expect(services.links.openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -72,7 +72,7 @@ it('shows distances when Retry gets a fix', async () => {
   device.services.location.getCoordinates.mockRejectedValueOnce(new Error('Location services are off'));
   await renderExplore({ device });
 
-  await press('Retry');
+  await pressElement('Retry');
 
   expect(getPlaceLabels()[0]).toBe(NEAREST_BEACH_LABEL);
 });

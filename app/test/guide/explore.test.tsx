@@ -3,14 +3,14 @@ import { Platform } from 'react-native';
 
 import { createFakeDevice } from '../fakes/fake-device';
 import { HangingMapView } from '../fakes/fake-platform-components';
-import { advanceTime, press } from '../render-app';
-import { getPlaceLabels, openPlace, renderExplore, search } from './explore-actions';
+import { advanceTime, pressElement } from '../render-app';
+import { getPlaceLabels, openPlace, renderExplore, searchExplore } from './explore-actions';
 
 describe('the map and the list', () => {
   it('show the places of the selected category', async () => {
     await renderExplore();
 
-    await press('Shopping');
+    await pressElement('Shopping');
 
     expect(getPlaceLabels()).toHaveLength(9);
     expect(screen.getByTestId('map-marker-mongoose-junction')).toBeOnTheScreen();
@@ -18,7 +18,7 @@ describe('the map and the list', () => {
 
   it('split a cluster when it is pressed', async () => {
     await renderExplore();
-    await press('History');
+    await pressElement('History');
 
     fireEvent.press(screen.getByTestId('map-marker-cluster-blackbeards-castle'));
 
@@ -27,7 +27,7 @@ describe('the map and the list', () => {
 
   it('split the clusters when the user zooms in', async () => {
     await renderExplore();
-    await press('History');
+    await pressElement('History');
 
     fireEvent(screen.getByTestId('map'), 'userGesture');
     fireEvent(screen.getByTestId('map'), 'zoomChange', 17);
@@ -47,7 +47,7 @@ describe('the map and the list', () => {
     await renderExplore();
     fireEvent(screen.getByTestId('map'), 'userGesture');
 
-    await press('Show Trunk Bay on the map');
+    await pressElement('Show Trunk Bay on the map');
 
     expect(screen.getByTestId('map').props.camera.center).toEqual({ lat: 18.3527, lon: -64.7685 });
   });
@@ -73,16 +73,16 @@ describe('search', () => {
   it('finds a place outside the selected category', async () => {
     await renderExplore();
 
-    await search(' annaberg ');
+    await searchExplore(' annaberg ');
 
     expect(getPlaceLabels()).toEqual(['Annaberg Sugar Plantation, Ruins of a sugar mill, St. John, by boat']);
   });
 
   it('finds a topic', async () => {
     await renderExplore();
-    await search('tipping');
+    await searchExplore('tipping');
 
-    await press('Money and tipping');
+    await pressElement('Money and tipping');
 
     expect(screen.getByLabelText('Usual tip: 15 to 20%')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('search', () => {
   it('says when nothing matches', async () => {
     await renderExplore();
 
-    await search('ski lift');
+    await searchExplore('ski lift');
 
     expect(screen.getByText('No matches')).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('a place', () => {
     const { services } = await renderExplore();
     await openPlace('Magens Bay');
 
-    await press('Directions');
+    await pressElement('Directions');
 
     expect(services.links.openUrl).toHaveBeenCalledWith(
       Platform.select({
@@ -128,7 +128,7 @@ describe('a place', () => {
     await renderExplore();
     await openPlace('Magens Bay');
 
-    await press('Taxi from the airport');
+    await pressElement('Taxi from the airport');
 
     expect(screen.getByLabelText('Total $18. Fares $18, Bags $0, Night $0')).toBeOnTheScreen();
   });
@@ -136,9 +136,9 @@ describe('a place', () => {
 
 it('opens a topic from Island tips', async () => {
   await renderExplore();
-  await press(/^(Island tips|Tips)$/);
+  await pressElement(/^(Island tips|Tips)$/);
 
-  await press('Reef-safe sunscreen');
+  await pressElement('Reef-safe sunscreen');
 
   expect(screen.getByText('Oxybenzone')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
 import { getRowLabels } from '../flights/board-actions';
 import { buildDeparture, FUTURE_SEGMENT, INBOUND_SEGMENT, insertTrip } from '../following/saved-flights';
-import { advanceTime, press, renderApp } from '../render-app';
+import { advanceTime, pressElement, renderApp } from '../render-app';
 
 const mockLoadAirportTable = jest.fn();
 jest.mock('../../../domain/src/airports/airports.json', () => {
@@ -42,7 +42,7 @@ it('prefetches the exchange rates', async () => {
 it('offers to add a flight without a trip', async () => {
   await renderApp();
 
-  await press('Add a flight');
+  await pressElement('Add a flight');
 
   expect(screen.getByLabelText('Flight number')).toBeOnTheScreen();
 });
@@ -139,7 +139,7 @@ it('opens the check-in page while check-in is open', async () => {
     seedDatabase: (database) => insertTrip(database, [{ checkInUrl: 'https://example.com/check-in' }]),
   });
 
-  await press('Check in');
+  await pressElement('Check in');
 
   expect(services.links.openUrl).toHaveBeenCalledWith('https://example.com/check-in');
 });
@@ -147,8 +147,8 @@ it('opens the check-in page while check-in is open', async () => {
 it('searches fares for the route of a cancelled flight', async () => {
   const { apiClient } = await renderHomeWithTrip([buildDeparture({ status: 'cancelled' })]);
 
-  await press('Find another flight');
-  await press(/^Search/);
+  await pressElement('Find another flight');
+  await pressElement(/^Search/);
 
   expect(apiClient.fares.searchFares.mock.lastCall?.[0]).toMatchObject({
     originCode: 'STT',
@@ -194,7 +194,7 @@ describe('a late inbound aircraft', () => {
   it('opens in the tracker', async () => {
     await renderHomeWithTrip(FLIGHTS);
 
-    await press('Track the aircraft');
+    await pressElement('Track the aircraft');
 
     expect(screen.getByText('AA 943 from Miami')).toBeOnTheScreen();
   });

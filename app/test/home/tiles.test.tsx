@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../render-app';
+import { pressElement, renderApp } from '../render-app';
 
 function getCurrentRoute() {
   return screen.UNSAFE_getByType(NavigationContainer).props.ref.getCurrentRoute();
@@ -24,7 +24,7 @@ it.each([
 ])('opens the screen of "%s"', async (label, expectedRoute) => {
   await renderApp();
 
-  await press(label);
+  await pressElement(label);
 
   expect(getCurrentRoute()).toMatchObject(expectedRoute);
   expect(screen.queryByText('Something went wrong')).toBeNull();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Database } from '../../src/database/open-database';
 import { addPackingItems, savePackingList } from '../../src/database/packing-repository';
-import { advanceTime, press, renderApp } from '../render-app';
+import { advanceTime, pressElement, renderApp } from '../render-app';
 
 export function seedPackingList(database: Database, itemTexts: string[]) {
   savePackingList(database, {
@@ -19,8 +19,8 @@ export function createItemTexts(itemCount: number) {
 }
 
 export async function openSeededList() {
-  await press('Packing');
-  await press('Carry-on');
+  await pressElement('Packing');
+  await pressElement('Carry-on');
 }
 
 export async function renderPackingList(itemTexts: string[]) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as packingItemRow from '../../src/features/packing/packing-item-row';
-import { advanceTime, press } from '../render-app';
+import { advanceTime, pressElement } from '../render-app';
 import { dropRow, runAccessibilityAction } from '../row-actions';
 import {
   createItemTexts,
@@ -59,7 +59,7 @@ describe('checking', () => {
     await renderPackingList(createItemTexts(300));
     renderRow.mockClear();
 
-    await press('Item 2');
+    await pressElement('Item 2');
 
     expect(renderRow.mock.calls.map(([props]) => props.item.text)).toEqual(['Item 2']);
     renderRow.mockRestore();
@@ -68,7 +68,7 @@ describe('checking', () => {
   it('keeps the add field when every item is checked', async () => {
     await renderPackingList(['Hat']);
 
-    await press('Hat');
+    await pressElement('Hat');
 
     expect(screen.getByText('All packed')).toBeOnTheScreen();
     expect(getAddField()).toBeOnTheScreen();
@@ -76,20 +76,20 @@ describe('checking', () => {
 
   it('clears every checkbox on "Uncheck all"', async () => {
     await renderPackingList(['Hat', 'Fins']);
-    await press('Hat');
-    await press('Fins');
+    await pressElement('Hat');
+    await pressElement('Fins');
 
-    await press('Uncheck all');
+    await pressElement('Uncheck all');
 
     expect(screen.getByText('0 of 2 packed')).toBeOnTheScreen();
   });
 
   it('checks only the previously checked items when "Uncheck all" is undone', async () => {
     await renderPackingList(['Hat', 'Fins']);
-    await press('Fins');
-    await press('Uncheck all');
+    await pressElement('Fins');
+    await pressElement('Uncheck all');
 
-    await press('Undo');
+    await pressElement('Undo');
 
     expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent('Fins');
   });
@@ -151,7 +151,7 @@ describe('deleting and editing', () => {
     const expected = selectIds();
     await runAccessibilityAction('Fins', 'Delete');
 
-    await press('Undo');
+    await pressElement('Undo');
 
     expect(selectIds()).toEqual(expected);
   });
@@ -161,7 +161,7 @@ describe('deleting and editing', () => {
     await runAccessibilityAction('Fins', 'Delete');
     await submitDraft('Mask');
 
-    await press('Undo');
+    await pressElement('Undo');
 
     expect(getItemTexts()).toEqual(['Hat', 'Fins', 'Mask']);
   });
@@ -171,7 +171,7 @@ describe('deleting and editing', () => {
     await runAccessibilityAction('Hat', 'Edit');
     fireEvent.changeText(screen.getByLabelText('Item'), ' Sun  hat ');
 
-    await press('Save');
+    await pressElement('Save');
 
     expect(getItemTexts()).toEqual(['Sun hat']);
   });

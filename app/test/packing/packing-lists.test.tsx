@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveTrip } from '../../src/database/trip-repository';
-import { openTab, press, renderApp } from '../render-app';
+import { openTab, pressElement, renderApp } from '../render-app';
 import {
   getAddField,
   getItemTexts,
@@ -14,31 +14,31 @@ const SUMMER_TRIP = { name: 'Summer', startDate: '2027-06-01', endDate: '2027-06
 
 it('requires a name for a new list', async () => {
   await renderApp();
-  await press('Packing');
-  await press('New list');
+  await pressElement('Packing');
+  await pressElement('New list');
 
-  await press('Save');
+  await pressElement('Save');
 
   expect(screen.getByText('Give this list a name')).toBeOnTheScreen();
 });
 
 it('opens a list from the beach template with the sunscreen rule', async () => {
   await renderApp();
-  await press('Packing');
-  await press('Beach week');
+  await pressElement('Packing');
+  await pressElement('Beach week');
 
-  await press('Save');
+  await pressElement('Save');
 
   expect(screen.getByLabelText('Mineral sunscreen')).toHaveTextContent(/octocrylene are banned/);
 });
 
 it('copies the items of an earlier list unchecked', async () => {
   await renderPackingList(['Hat', 'Fins']);
-  await press('Hat');
-  await press('List options');
-  await press('Copy to a new list');
+  await pressElement('Hat');
+  await pressElement('List options');
+  await pressElement('Copy to a new list');
 
-  await press('Save');
+  await pressElement('Save');
 
   expect(getItemTexts()).toEqual(['Hat', 'Fins']);
   expect(screen.getByText('0 of 2 packed')).toBeOnTheScreen();
@@ -46,11 +46,11 @@ it('copies the items of an earlier list unchecked', async () => {
 
 it('renames a list', async () => {
   const { device } = await renderPackingList(['Hat']);
-  await press('List options');
-  await press('Rename or link to a trip');
+  await pressElement('List options');
+  await pressElement('Rename or link to a trip');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Duffel');
 
-  await press('Save');
+  await pressElement('Save');
 
   expect(device.sqlDatabase.exec('select id, name from packing_lists')[0]?.values).toEqual([
     ['list', 'Duffel'],
@@ -65,21 +65,21 @@ it('shows the trip that a list is linked to', async () => {
     },
   });
   await openSeededList();
-  await press('List options');
-  await press('Rename or link to a trip');
-  await press('Trip (optional)');
-  await press('Summer');
+  await pressElement('List options');
+  await pressElement('Rename or link to a trip');
+  await pressElement('Trip (optional)');
+  await pressElement('Summer');
 
-  await press('Save');
+  await pressElement('Save');
 
   expect(screen.getByText('Summer')).toBeOnTheScreen();
 });
 
 it('shows "No lists yet" after the last list is deleted', async () => {
   await renderPackingList(['Hat']);
-  await press('List options');
+  await pressElement('List options');
 
-  await press('Delete list');
+  await pressElement('Delete list');
 
   expect(screen.getByText('No lists yet')).toBeOnTheScreen();
 });
@@ -89,8 +89,8 @@ describe('deleting a list with text in the add field', () => {
     const { services } = await renderPackingList(['Hat']);
     services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
     fireEvent.changeText(getAddField(), 'Fins');
-    await press('List options');
-    await press('Delete list');
+    await pressElement('List options');
+    await pressElement('Delete list');
     return services.dialogs;
   }
 
@@ -111,11 +111,11 @@ describe('deleting a list with text in the add field', () => {
 
 it('restores a deleted list with its checked items', async () => {
   await renderPackingList(['Hat', 'Fins']);
-  await press('Hat');
-  await press('List options');
-  await press('Delete list');
+  await pressElement('Hat');
+  await pressElement('List options');
+  await pressElement('Delete list');
 
-  await press('Undo');
+  await pressElement('Undo');
 
   expect(screen.getByText('1 of 2 packed')).toBeOnTheScreen();
 });
@@ -125,14 +125,14 @@ it('shows the progress of a list that was started from a trip on that trip', asy
     seedDatabase: (database) => saveTrip(database, 'trip', SUMMER_TRIP),
   });
   await openTab('Trips');
-  await press('Summer');
-  await press('Start a packing list');
-  await press('Business trip');
-  await press('Save');
+  await pressElement('Summer');
+  await pressElement('Start a packing list');
+  await pressElement('Business trip');
+  await pressElement('Save');
 
   await restartApp();
   await openTab('Trips');
-  await press('Summer');
+  await pressElement('Summer');
 
   expect(screen.getByText('0 of 15 packed')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { getUserData } from '../../src/database/backup-repository';
 import { type Database, openDatabase } from '../../src/database/open-database';
 import { saveTrip } from '../../src/database/trip-repository';
 import { createPermittedDevice, FUTURE_SEGMENT, insertTrip } from '../following/saved-flights';
-import { advanceTime, openTab, press } from '../render-app';
+import { advanceTime, openTab, pressElement } from '../render-app';
 import backupV1 from './backup-v1.json';
 import { renderTool } from './tool-actions';
 
@@ -29,8 +29,8 @@ async function renderSettings(
 it('shares one dated file on a double tap', async () => {
   const { services } = await renderSettings();
 
-  await press('Export a backup');
-  await press('Export a backup');
+  await pressElement('Export a backup');
+  await pressElement('Export a backup');
 
   expect(services.sharing.shareFile.mock.calls).toEqual([
     [
@@ -47,7 +47,7 @@ it('reports data that a restore would reject, and shares no file', async () => {
   const { services, device } = await renderSettings();
   device.sqlDatabase.run(`update trips set end_date = '2027-01-01'`);
 
-  await press('Export a backup');
+  await pressElement('Export a backup');
 
   expect(services.dialogs.showAlert.mock.lastCall[1]).toContain('“endDate” of trip number 1');
   expect(services.sharing.shareFile).not.toHaveBeenCalled();
@@ -56,7 +56,7 @@ it('reports data that a restore would reject, and shares no file', async () => {
 it('says what a restore will replace', async () => {
   const { services } = await renderSettings();
 
-  await press('Restore a backup');
+  await pressElement('Restore a backup');
 
   expect(services.dialogs.requestConfirmation.mock.lastCall[0].message.split('\n\n')).toEqual([
     'On this phone: 1\u00a0trip.',
@@ -68,7 +68,7 @@ it('says what a restore will replace', async () => {
 it('shows the restored data on the Tools tab without a restart', async () => {
   await renderSettings();
 
-  await press('Restore a backup');
+  await pressElement('Restore a backup');
   await openTab('Tools');
 
   expect(
@@ -81,7 +81,7 @@ it('copies the database before it replaces the data', async () => {
   const { services, getTripNames } = await renderSettings();
   services.sqlite.copyDatabase.mockImplementation(getTripNames);
 
-  await press('Restore a backup');
+  await pressElement('Restore a backup');
 
   expect(services.sqlite.copyDatabase).toHaveLastReturnedWith(['Winter']);
   expect(getTripNames()).toEqual(['Summer']);
@@ -91,7 +91,7 @@ it('changes nothing when the user cancels', async () => {
   const { services, getTripNames } = await renderSettings();
   services.dialogs.requestConfirmation.mockResolvedValue(false);
 
-  await press('Restore a backup');
+  await pressElement('Restore a backup');
 
   expect(getTripNames()).toEqual(['Winter']);
 });
@@ -99,7 +99,7 @@ it('changes nothing when the user cancels', async () => {
 it('changes nothing and names the cause when the file is rejected', async () => {
   const { services, getTripNames } = await renderSettings(JSON.stringify({ ...backupV1, version: 2 }));
 
-  await press('Restore a backup');
+  await pressElement('Restore a backup');
 
   expect(services.dialogs.showAlert.mock.lastCall[1]).toContain('from a newer version');
   expect(getTripNames()).toEqual(['Winter']);
@@ -112,7 +112,7 @@ it('rolls back when the last table cannot be written', async () => {
     `create trigger fail_insert before insert on followed_flights begin select raise(abort, 'disk full'); end`,
   );
 
-  await press('Restore a backup');
+  await pressElement('Restore a backup');
 
   expect(services.dialogs.showAlert.mock.lastCall[0]).toBe('Couldn’t save');
   expect(getTripNames()).toEqual(['Winter']);
@@ -127,7 +127,7 @@ describe('notifications after a restore', () => {
       seedDatabase: (database) => insertTrip(database, [FUTURE_SEGMENT], { isFollowed: true }),
     });
     app.apiClient.subscriptions.putSubscription.mockClear();
-    await press('Restore a backup');
+    await pressElement('Restore a backup');
     await advanceTime(50);
     await advanceTime(50);
     return app;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
-import { press, renderApp } from '../render-app';
+import { pressElement, renderApp } from '../render-app';
 import { createRatesApiClient, openTool, pickCurrency, renderTool, typeAmount } from './tool-actions';
 
 const RATES = { USD: 1, EUR: 0.9, CAD: 1.4, JPY: 149.56 };
@@ -19,7 +19,7 @@ it('converts to a currency found by its country', async () => {
   await renderTool('Currency', { apiClient: createRatesApiClient(RATES) });
   typeAmount('10');
 
-  await press('Convert to Euro');
+  await pressElement('Convert to Euro');
   await pickCurrency('japan', 'Japanese Yen');
 
   expect(screen.getByLabelText('1,496 JPY')).toBeOnTheScreen();
@@ -27,7 +27,7 @@ it('converts to a currency found by its country', async () => {
 
 it('keeps a swapped pair after a restart', async () => {
   const { restartApp } = await renderTool('Currency');
-  await press('Swap currencies');
+  await pressElement('Swap currencies');
 
   await restartApp();
   await openTool('Currency');
@@ -89,7 +89,7 @@ it('loads the converter on Retry after a failed first request', async () => {
   await renderTool('Currency', { apiClient });
   apiClient.travel.getRates.mockImplementation(createRatesApiClient(RATES).travel.getRates);
 
-  await press('Retry');
+  await pressElement('Retry');
 
   expect(screen.getByLabelText('90.00 EUR')).toBeOnTheScreen();
 });
@@ -99,7 +99,7 @@ it('shows a skeleton of both currency cards while the rates load', async () => {
   apiClient.travel.getRates.mockReturnValue(new Promise(() => {}));
   await renderApp({ apiClient });
 
-  await press('Currency');
+  await pressElement('Currency');
 
   expect(screen.getAllByTestId('currency-card-skeleton')).toHaveLength(2);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../fakes/fake-device';
-import { press } from '../render-app';
+import { pressElement } from '../render-app';
 import { renderTool } from './tool-actions';
 
 const EXPECTED_URLS_BY_LABEL = {
@@ -20,7 +20,7 @@ it('lists exactly the verified numbers, and dials each, while offline', async ()
 
   for (const button of screen.getAllByLabelText(/\bcall [\d(]/i)) {
     const label = String(button.props.accessibilityLabel);
-    await press(label);
+    await pressElement(label);
     urlsByLabel[label] = services.links.openUrl.mock.lastCall[0];
   }
 
@@ -31,7 +31,7 @@ it('shows the number to copy when the device cannot dial', async () => {
   const { services } = await renderTool('Emergency');
   services.links.openUrl.mockRejectedValue(new Error('No handler for scheme "tel"'));
 
-  await press('Poison Help');
+  await pressElement('Poison Help');
 
   expect(services.dialogs.requestConfirmation.mock.lastCall[0].message).toContain('(800) 222-1222');
   expect(services.sharing.copyText).toHaveBeenCalledWith('(800) 222-1222');
@@ -40,7 +40,7 @@ it('shows the number to copy when the device cannot dial', async () => {
 it('opens a text message to 911', async () => {
   const { services } = await renderTool('Emergency');
 
-  await press('Can’t talk? Text 911');
+  await pressElement('Can’t talk? Text 911');
 
   expect(services.links.openUrl).toHaveBeenCalledWith('sms:911');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../fakes/fake-device';
-import { openTab, press } from '../render-app';
+import { openTab, pressElement } from '../render-app';
 import { openTool, pickCurrency, renderTool } from './tool-actions';
 
 it('defaults from the device', async () => {
@@ -16,7 +16,7 @@ it('defaults from the device', async () => {
 
 it('applies 24-hour time to other screens after a restart', async () => {
   const { restartApp } = await renderTool('Settings');
-  await press('24-hour');
+  await pressElement('24-hour');
 
   await restartApp();
   await openTab('Tools');
@@ -27,7 +27,7 @@ it('applies 24-hour time to other screens after a restart', async () => {
 it('changes the home currency', async () => {
   await renderTool('Settings');
 
-  await press('Home currency');
+  await pressElement('Home currency');
   await pickCurrency('denmark', 'Danish Krone');
 
   expect(screen.getByText('DKK · Danish Krone')).toBeOnTheScreen();
@@ -35,7 +35,7 @@ it('changes the home currency', async () => {
 
 it('keeps reminders off after a restart', async () => {
   const { restartApp } = await renderTool('Settings');
-  await press('Flight reminders');
+  await pressElement('Flight reminders');
 
   await restartApp();
   await openTool('Settings');
@@ -46,7 +46,7 @@ it('keeps reminders off after a restart', async () => {
 it('requests the notification permission that reminders need', async () => {
   const { services } = await renderTool('Settings');
 
-  await press('Turn on');
+  await pressElement('Turn on');
 
   expect(services.notifications.requestPermission).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Reminders need notifications.')).toBeNull();
@@ -57,16 +57,16 @@ it('opens the ad privacy choices where the region requires them', async () => {
   device.services.adConsent.arePrivacyOptionsRequired.mockResolvedValue(true);
   await renderTool('Settings', { device });
 
-  await press('Ad privacy choices');
+  await pressElement('Ad privacy choices');
 
   expect(device.services.adConsent.showPrivacyOptions).toHaveBeenCalledTimes(1);
 });
 
 it('links a credit to its source', async () => {
   const { services } = await renderTool('Settings');
-  await press('Data credits');
+  await pressElement('Data credits');
 
-  await press('OpenStreetMap');
+  await pressElement('OpenStreetMap');
 
   expect(services.links.openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
 });

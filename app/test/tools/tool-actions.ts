@@ -2,7 +2,7 @@ import type { RateTable } from '@airport/domain/currency';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApiClient } from '../fakes/fake-api-client';
-import { openTab, press, renderApp } from '../render-app';
+import { openTab, pressElement, renderApp } from '../render-app';
 
 type ToolName = 'Currency' | 'Emergency' | 'Settings';
 
@@ -17,7 +17,7 @@ export function createRatesApiClient(rates: RateTable['rates']) {
 
 export async function openTool(name: ToolName) {
   await openTab('Tools');
-  await press(name);
+  await pressElement(name);
 }
 
 export async function renderTool(name: ToolName, options?: Parameters<typeof renderApp>[0]) {
@@ -33,5 +33,5 @@ export function typeAmount(text: string) {
 /** Searches the open currency picker, and presses the row of `currencyName`. */
 export async function pickCurrency(searchText: string, currencyName: string) {
   fireEvent.changeText(screen.getByLabelText('Currency or country'), searchText);
-  await press(currencyName);
+  await pressElement(currencyName);
 }

@@ -5,7 +5,7 @@ import { buildSegment, buildTrip } from '../../../domain/test/trip-builders';
 import { createFakeApiClient } from '../fakes/fake-api-client';
 import { createFakeDevice } from '../fakes/fake-device';
 import { openFirstFlight } from '../flights/board-actions';
-import { advanceTime, openTab, press } from '../render-app';
+import { advanceTime, openTab, pressElement } from '../render-app';
 import {
   createLookupApiClient,
   pickAirport,
@@ -45,7 +45,7 @@ async function enterFlight(flightNumber: string, date: string) {
 
 async function startWithAa943(legs = [buildLeg()]) {
   const app = await renderTrips([], { apiClient: createLookupApiClient(legs) });
-  await press('Start with a flight');
+  await pressElement('Start with a flight');
   await enterFlight('aa 943', '2027-01-10');
   return app;
 }
@@ -63,7 +63,7 @@ it('fills in a flight from its number and date, and creates a trip for it', asyn
 it('saves the leg that the user chooses among several', async () => {
   const { device } = await startWithAa943([buildLeg(), buildReturnLeg('AA943', '2027-01-10')]);
 
-  await press('St. Thomas to Miami');
+  await pressElement('St. Thomas to Miami');
   await saveEditor();
 
   expect(await readStoredTrips(device)).toMatchObject([
@@ -91,7 +91,7 @@ it('extends a trip that began as a flight to cover the return', async () => {
   const { device } = await startWithAa943([buildLeg(), buildReturnLeg('AA1391', '2027-01-17')]);
   await saveEditor();
 
-  await press('Add return');
+  await pressElement('Add return');
   await enterFlight('AA1391', '2027-01-17');
   await saveEditor();
 
@@ -101,7 +101,7 @@ it('extends a trip that began as a flight to cover the return', async () => {
 it('offers no return after a flight on the trip’s last day', async () => {
   const trip = buildTrip({ startDate: '2027-01-03', endDate: '2027-01-10' });
   await renderTripDetail(trip, { apiClient: createLookupApiClient([buildLeg()]) });
-  await press('Add flight');
+  await pressElement('Add flight');
   await enterFlight('AA943', '2027-01-10');
 
   await saveEditor();
@@ -114,7 +114,7 @@ it('prefills a connecting flight with the airport and the day of the landing', a
   await startWithAa943();
   await saveEditor();
 
-  await press('Add connecting flight');
+  await pressElement('Add connecting flight');
 
   expect(screen.getByLabelText('From')).toHaveAccessibilityValue({ text: 'STT · St. Thomas' });
   expect(screen.getByLabelText('Departure date')).toHaveAccessibilityValue({ text: 'Sun, Jan 10' });
@@ -122,7 +122,7 @@ it('prefills a connecting flight with the airport and the day of the landing', a
 
 it('saves a flight typed offline, with the arrival entered first', async () => {
   const { device } = await renderTrips([], { device: await createFakeDevice({ isOnline: false }) });
-  await press('Start with a flight');
+  await pressElement('Start with a flight');
   await pickValue('Arrival date', '2027-06-02');
   await pickValue('Arrival time', '00:10');
   await pickAirport('To', 'JFK');
@@ -140,7 +140,7 @@ it('saves a flight typed offline, with the arrival entered first', async () => {
 it('does not overwrite a typed time when the lookup answers later', async () => {
   const device = await createFakeDevice({ isOnline: false });
   const { setOnline } = await renderTrips([], { device, apiClient: createLookupApiClient([buildLeg()]) });
-  await press('Start with a flight');
+  await pressElement('Start with a flight');
   await enterFlight('AA943', '2027-01-10');
   await pickValue('Departure time', '08:00');
 
@@ -154,7 +154,7 @@ it('refuses a flight that is already saved', async () => {
   await renderTrips([buildTrip({ flights: [buildSegment(SAVED_AA943)] })], {
     apiClient: createLookupApiClient([buildLeg()]),
   });
-  await press('Add a flight');
+  await pressElement('Add a flight');
   await enterFlight('AA943', '2027-01-10');
 
   await saveEditor();
@@ -175,17 +175,17 @@ describe('Add to My Trips', () => {
     const { device } = await openFlightDetail();
 
     fireEvent.press(screen.getByLabelText('Add to My Trips'));
-    await press('Add to My Trips');
+    await pressElement('Add to My Trips');
 
     expect(await readStoredTrips(device)).toMatchObject([{ name: 'Winter', flights: [SAVED_AA943] }]);
   });
 
   it('opens the trip once the flight is in it', async () => {
     await openFlightDetail();
-    await press('Add to My Trips');
+    await pressElement('Add to My Trips');
     await advanceTime(50);
 
-    await press('In My Trips');
+    await pressElement('In My Trips');
 
     expect(screen.getByText('Jan 9 – 16 · 7 nights')).toBeOnTheScreen();
   });
@@ -193,7 +193,7 @@ describe('Add to My Trips', () => {
   it('opens the prefilled editor when the feed lacks a time', async () => {
     await openFlightDetail(buildFlight({ otherAirport: undefined }));
 
-    await press('Add to My Trips');
+    await pressElement('Add to My Trips');
 
     expect(screen.getByLabelText('Arrival time')).toHaveAccessibilityValue({ text: '1:30 PM' });
   });

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { buildTrip } from '../../../domain/test/trip-builders';
-import { press } from '../render-app';
+import { pressElement } from '../render-app';
 import { renderTripDetail, typeText } from './trip-actions';
 
 async function openHotelEditor(fontScale: number) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
   await renderTripDetail(buildTrip());
-  await press('Add hotel');
+  await pressElement('Add hotel');
 }
 
 it.each([

@@ -5,7 +5,7 @@ import { buildSegment, buildTrip } from '../../../domain/test/trip-builders';
 import { createFakeApiClient } from '../fakes/fake-api-client';
 import { openFirstFlight } from '../flights/board-actions';
 import { buildDeparture, createPermittedDevice, insertTrip } from '../following/saved-flights';
-import { advanceTime, openTab, press, renderApp } from '../render-app';
+import { advanceTime, openTab, pressElement, renderApp } from '../render-app';
 import {
   createLookupApiClient,
   pickValue,
@@ -63,10 +63,10 @@ it('saves the looked-up second rotation beside the first', async () => {
   const { device } = await renderTrips([WINTER_TRIP], {
     apiClient: createLookupApiClient([FIRST_LEG, SECOND_LEG]),
   });
-  await press('Add a flight');
+  await pressElement('Add a flight');
   await typeText('Flight number', 'AA943');
   await pickValue('Departure date', '2027-01-10');
-  await press(/9:50.AM EST –/);
+  await pressElement(/9:50.AM EST –/);
 
   await saveEditor();
 
@@ -81,7 +81,7 @@ it('adds the second rotation from the board beside the first', async () => {
   await openTab('Flights');
   await openFirstFlight();
 
-  await press('Add to My Trips');
+  await pressElement('Add to My Trips');
 
   const [trip] = await readStoredTrips(device);
   expect(trip?.flights.map(({ rotation }) => rotation).sort()).toEqual([2, null]);
@@ -92,7 +92,7 @@ it.each([
   ['clears the rotation after an edited date', 'Departure date', '2027-01-11', null],
 ])('%s while the server is down', async (_description, label, value, expectedRotation) => {
   const { device } = await renderTripDetail({ ...WINTER_TRIP, flights: [{ ...FIRST_SEGMENT, rotation: 2 }] });
-  await press('Edit AA 943 to St. Thomas');
+  await pressElement('Edit AA 943 to St. Thomas');
   await pickValue(label, value);
 
   await saveEditor();

@@ -6,7 +6,7 @@ import { openDatabase } from '../../src/database/open-database';
 import { findTrip, listTripSummaries } from '../../src/database/trip-repository';
 import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import type { FakeDevice } from '../fakes/fake-device';
-import { advanceTime, confirmPicker, openTab, press, renderApp } from '../render-app';
+import { advanceTime, confirmPicker, openTab, pressElement, renderApp } from '../render-app';
 import { seedTrip } from './seed-trip';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
@@ -47,7 +47,7 @@ export async function renderTrips(trips: TripWithItems[] = [], options: RenderOp
 
 export async function renderTripDetail(trip: TripWithItems, options?: RenderOptions) {
   const app = await renderTrips([trip], options);
-  await press(trip.name);
+  await pressElement(trip.name);
   await advanceTime(50);
   return app;
 }
@@ -60,19 +60,19 @@ export async function typeText(label: string, text: string) {
 }
 
 export async function pickValue(label: string, value: string) {
-  await press(label);
+  await pressElement(label);
   await confirmPicker(value);
   await advanceTime(50);
 }
 
 export async function pickAirport(label: string, airportCode: string) {
-  await press(label);
+  await pressElement(label);
   await typeText('City, airport or code', airportCode);
-  await press(airportCode);
+  await pressElement(airportCode);
 }
 
 export async function saveEditor() {
-  await press('Save');
+  await pressElement('Save');
   await advanceTime(50);
 }
 

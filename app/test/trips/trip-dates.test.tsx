@@ -4,7 +4,7 @@ import { DEVICE_TIME_ZONES, setProcessTimeZone } from '../../../domain/test/proc
 import { buildRental, buildSegment, buildTrip } from '../../../domain/test/trip-builders';
 import { formatPickerValue } from '../../src/platform/device/date-time-picker/picker-value';
 import { createFakeDevice } from '../fakes/fake-device';
-import { press } from '../render-app';
+import { pressElement } from '../render-app';
 import { readStoredTrips, renderTripDetail, renderTrips, saveEditor } from './trip-actions';
 
 const OVERNIGHT_FLIGHT = buildSegment({
@@ -32,7 +32,7 @@ describe.each(DEVICE_TIME_ZONES)('with the device in %s', (timeZone) => {
     await renderTripDetail(buildTrip({ flights: [OVERNIGHT_FLIGHT] }), { device });
 
     for (let saveCount = 0; saveCount < 3; saveCount += 1) {
-      await press(/^Edit AA 943/);
+      await pressElement(/^Edit AA 943/);
       await saveEditor();
     }
 

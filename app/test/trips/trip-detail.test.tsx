@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { buildLeg } from '../../../domain/test/builders';
 import { buildRental, buildSegment, buildTrip } from '../../../domain/test/trip-builders';
-import { advanceTime, press } from '../render-app';
+import { advanceTime, pressElement } from '../render-app';
 import { runAccessibilityAction } from '../row-actions';
 import { createLookupApiClient, readStoredTrips, renderTripDetail, renderTrips } from './trip-actions';
 
@@ -55,7 +55,7 @@ describe('a saved flight', () => {
     const apiClient = createLookupApiClient([buildLeg({ origin: { scheduled: '2027-01-10T14:20:00Z' } })]);
     const { device } = await renderTripDetail(WINTER_TRIP, { apiClient, now: WEEK_BEFORE });
 
-    await press('Update trip');
+    await pressElement('Update trip');
 
     expect(await readStoredTrips(device)).toMatchObject([
       { flights: [{ ...AA943, depart: '2027-01-10T09:20' }] },
@@ -92,7 +92,7 @@ describe('a saved flight', () => {
   it('opens the airline’s check-in page', async () => {
     const { services } = await renderTripDetail(WINTER_TRIP);
 
-    await press('Check in');
+    await pressElement('Check in');
 
     expect(services.links.openUrl).toHaveBeenCalledWith(
       'https://www.aa.com/reservation/flightCheckInViewReservationsAccess.do',
@@ -110,7 +110,7 @@ describe('a saved flight', () => {
       apiClient: createLookupApiClient([buildLeg({ status: 'departed' })]),
     });
 
-    await press('Track');
+    await pressElement('Track');
 
     expect(await screen.findByText('No live position')).toBeOnTheScreen();
   });
@@ -118,7 +118,7 @@ describe('a saved flight', () => {
   it('copies its confirmation code', async () => {
     const { services } = await renderTripDetail(WINTER_TRIP);
 
-    await press('QXK7LM');
+    await pressElement('QXK7LM');
 
     expect(services.sharing.copyText).toHaveBeenCalledWith('QXK7LM');
   });
@@ -147,7 +147,7 @@ describe('a saved flight that the feed lists only on the previous day', () => {
   it('moves to that day on "Update trip", and the trip covers it', async () => {
     const { device } = await renderMovedFlight();
 
-    await press('Update trip');
+    await pressElement('Update trip');
 
     expect(await readStoredTrips(device)).toMatchObject([
       { startDate: '2027-01-09', flights: [{ depart: '2027-01-09T18:00', confirmation: 'QXK7LM' }] },
@@ -159,7 +159,7 @@ it('opens an address in the maps app', async () => {
   const rental = buildRental({ pickupPlace: '1 Bay & Hill #2' });
   const { services } = await renderTripDetail(buildTrip({ cars: [rental] }));
 
-  await press('1 Bay & Hill #2');
+  await pressElement('1 Bay & Hill #2');
 
   const mapsUrlPrefix = Platform.OS === 'ios' ? 'https://maps.apple.com/' : 'geo:0,0';
   expect(services.links.openUrl).toHaveBeenCalledWith(`${mapsUrlPrefix}?q=1%20Bay%20%26%20Hill%20%232`);
@@ -170,7 +170,7 @@ it('restores a deleted item with the same id on Undo', async () => {
   await runAccessibilityAction(/^Pick up car/, 'Delete');
   expect(screen.getByText('No plans yet')).toBeOnTheScreen();
 
-  await press('Undo');
+  await pressElement('Undo');
 
   expect(await readStoredTrips(device)).toMatchObject([{ cars: [buildRental()] }]);
 });
@@ -179,7 +179,7 @@ it('collapses the earlier days of a current trip until asked', async () => {
   await renderTripDetail(buildTrip({ cars: [buildRental()] }), { now: '2027-06-05T16:00:00Z' });
   expect(screen.queryByText('Pick up car')).not.toBeOnTheScreen();
 
-  await press('Show earlier days');
+  await pressElement('Show earlier days');
 
   expect(screen.getByText('Pick up car')).toBeOnTheScreen();
 });
@@ -188,8 +188,8 @@ describe('sharing', () => {
   it('opens one sheet on a double tap, with a safe file name and the name intact', async () => {
     const { services } = await renderTripDetail(buildTrip({ name: 'A/B #1?' }));
 
-    await press('Share');
-    await press('Share');
+    await pressElement('Share');
+    await pressElement('Share');
 
     expect(services.sharing.shareFile.mock.calls).toEqual([
       [{ fileName: 'A-B-1.txt', mimeType: 'text/plain', contents: 'A/B #1?\nJun 1 – 7, 2027' }],
@@ -198,18 +198,18 @@ describe('sharing', () => {
 
   it('copies the itinerary', async () => {
     const { services } = await renderTripDetail(buildTrip());
-    await press('More ways to share');
+    await pressElement('More ways to share');
 
-    await press('Copy itinerary');
+    await pressElement('Copy itinerary');
 
     expect(services.sharing.copyText).toHaveBeenCalledWith('Summer\nJun 1 – 7, 2027');
   });
 
   it('shares a calendar file', async () => {
     const { services } = await renderTripDetail(buildTrip({ flights: [buildSegment()] }));
-    await press('More ways to share');
+    await pressElement('More ways to share');
 
-    await press('Add to calendar');
+    await pressElement('Add to calendar');
 
     expect(services.sharing.shareFile).toHaveBeenCalledWith({
       fileName: 'Summer.ics',

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSegment, buildStay, buildTrip } from '../../../domain/test/trip-builders';
 import { createFakeApiClient } from '../fakes/fake-api-client';
-import { advanceTime, press } from '../render-app';
+import { advanceTime, pressElement } from '../render-app';
 import { runAccessibilityAction } from '../row-actions';
 import {
   pickAirport,
@@ -19,7 +19,7 @@ const SEARCH_LABEL = 'Search hotels, or type below';
 afterEach(() => jest.restoreAllMocks());
 
 async function fillNewTrip() {
-  await press('Add');
+  await pressElement('Add');
   await typeText('Trip name', 'Summer');
   await pickValue('Start date', '2027-06-01');
   await pickValue('End date', '2027-06-07');
@@ -42,7 +42,7 @@ describe('trip editor', () => {
     const cryptoDescriptor = Object.getOwnPropertyDescriptor(globalThis, 'crypto') ?? { value: undefined };
     Object.defineProperty(globalThis, 'crypto', { value: undefined, configurable: true });
 
-    await press('Add hotel');
+    await pressElement('Add hotel');
     await typeText('Name', 'Villa');
     await saveEditor().finally(() => Object.defineProperty(globalThis, 'crypto', cryptoDescriptor));
 
@@ -68,7 +68,7 @@ describe('trip editor', () => {
     services.dialogs.requestConfirmation.mockResolvedValue(false);
     await fillNewTrip();
 
-    await press('Cancel');
+    await pressElement('Cancel');
 
     expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Summer');
   });
@@ -76,16 +76,16 @@ describe('trip editor', () => {
   it('keeps the trip when the user declines to delete it', async () => {
     const { device, services } = await renderTripDetail(buildTrip());
     services.dialogs.requestConfirmation.mockResolvedValue(false);
-    await press('Edit trip');
+    await pressElement('Edit trip');
 
-    await press('Delete trip');
+    await pressElement('Delete trip');
 
     expect(await readStoredTrips(device)).toHaveLength(1);
   });
 
   it('deletes an item through its accessibility action', async () => {
     const { device } = await renderTripDetail(buildTrip({ hotels: [buildStay()] }));
-    await press('Edit trip');
+    await pressElement('Edit trip');
 
     await runAccessibilityAction('Harbour View Inn, Jun 1 – 7', 'Delete');
 
@@ -94,11 +94,11 @@ describe('trip editor', () => {
 
   it('keeps the dates that an item’s editor extended', async () => {
     const { device } = await renderTripDetail(buildTrip());
-    await press('Edit trip');
-    await press('Add hotel');
+    await pressElement('Edit trip');
+    await pressElement('Add hotel');
     await typeText('Name', 'Villa');
     await pickValue('Check-out', '2027-06-09');
-    await press('Extend trip');
+    await pressElement('Extend trip');
     await saveEditor();
 
     await saveEditor();
@@ -114,8 +114,8 @@ describe('hotel editor', () => {
       { id: 'lp1', name: 'Bay Inn', address: 'Red Hook', price: 1260, currency: 'USD' },
     ]);
     const app = await renderTripDetail(buildTrip({ flights: [buildSegment({ to: 'SJU' })] }), { apiClient });
-    await press('Add flight, hotel or car');
-    await press('Hotel');
+    await pressElement('Add flight, hotel or car');
+    await pressElement('Hotel');
     return app;
   }
 
@@ -135,7 +135,7 @@ describe('hotel editor', () => {
     const { device } = await openHotelSearch();
     await typeText(SEARCH_LABEL, 'bay');
 
-    await press('$1,260');
+    await pressElement('$1,260');
     await saveEditor();
 
     expect(await readStoredTrips(device)).toMatchObject([
@@ -145,7 +145,7 @@ describe('hotel editor', () => {
 
   it('keeps the text of a failed search as the name, and shows the stay on the timeline', async () => {
     await renderTripDetail(buildTrip());
-    await press('Add hotel');
+    await pressElement('Add hotel');
 
     await typeText(SEARCH_LABEL, 'Villa Kismet');
     await saveEditor();
@@ -155,7 +155,7 @@ describe('hotel editor', () => {
 
   it('saves the whole text when typing continues after a failed search', async () => {
     const { device } = await renderTripDetail(buildTrip());
-    await press('Add hotel');
+    await pressElement('Add hotel');
     await typeText(SEARCH_LABEL, 'Villa');
 
     fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'Villa Kismet');
@@ -166,7 +166,7 @@ describe('hotel editor', () => {
 
   it('warns about a stay outside the trip, and saves it', async () => {
     const { device } = await renderTripDetail(buildTrip());
-    await press('Add hotel');
+    await pressElement('Add hotel');
     await typeText('Name', 'Villa');
     await pickValue('Check-out', '2027-06-09');
     expect(screen.getByText('This stay is outside your trip (Jun 1 – 7).')).toBeOnTheScreen();
@@ -178,7 +178,7 @@ describe('hotel editor', () => {
 
   it('clears the check-out error when the check-in is corrected', async () => {
     await renderTripDetail(buildTrip());
-    await press('Add hotel');
+    await pressElement('Add hotel');
     await pickValue('Check-in', '2027-06-09');
     await saveEditor();
 
@@ -190,7 +190,7 @@ describe('hotel editor', () => {
 
 it('saves a car’s pickup and drop-off each in its own zone', async () => {
   const { device } = await renderTripDetail(buildTrip());
-  await press('Add car');
+  await pressElement('Add car');
   await typeText('Rental company', 'Hertz');
   await pickAirport('Pickup time zone', 'JFK');
   await pickAirport('Drop-off time zone', 'ORD');

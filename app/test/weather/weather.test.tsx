@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { buildFlight } from '../../../domain/test/builders';
 import { createFakeApiClient, SERVER_ERROR } from '../fakes/fake-api-client';
 import { openFirstFlight } from '../flights/board-actions';
-import { advanceTime, DEFAULT_NOW, openTab, press, renderApp } from '../render-app';
+import { advanceTime, DEFAULT_NOW, openTab, pressElement, renderApp } from '../render-app';
 
 const WARNING: WeatherWarning = {
   id: '1',
@@ -47,7 +47,7 @@ it('shows the wind on Flight Detail', async () => {
 it('opens the full text from the banner', async () => {
   await renderWeather();
 
-  await press('Tropical Storm Warning');
+  await pressElement('Tropical Storm Warning');
 
   expect(screen.getByText('Winds of 50 mph are expected.')).toBeOnTheScreen();
   expect(screen.getByText('Stay indoors.')).toBeOnTheScreen();
@@ -84,7 +84,7 @@ it('drops a cached warning once it has ended', async () => {
 
 it('says that a warning has ended when the server lists none', async () => {
   const { getWeather } = await renderWeather();
-  await press('Tropical Storm Warning');
+  await pressElement('Tropical Storm Warning');
   getWeather.mockResolvedValue({ ...WEATHER, warnings: [] });
 
   await advanceTime(6 * MINUTE_MS);
@@ -94,7 +94,7 @@ it('says that a warning has ended when the server lists none', async () => {
 
 it('does not report "no warnings" while the warnings cannot be read', async () => {
   const { getWeather } = await renderWeather();
-  await press('Tropical Storm Warning');
+  await pressElement('Tropical Storm Warning');
   getWeather.mockResolvedValue({ ...WEATHER, warnings: null });
 
   await advanceTime(31 * MINUTE_MS);

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addClockCity } from '../../src/database/clock-repository';
 import { createFakeDevice } from '../fakes/fake-device';
-import { press, renderApp } from '../render-app';
+import { pressElement, renderApp } from '../render-app';
 
 /** Opens the world clock with the first match of each of `cityNames` saved. */
 export async function renderWorldClock(cityNames: string[], timeZone = 'America/St_Thomas') {
@@ -12,12 +12,12 @@ export async function renderWorldClock(cityNames: string[], timeZone = 'America/
     seedDatabase: (database) =>
       cityNames.flatMap((name) => searchCities(name, 1)).forEach((city) => addClockCity(database, city)),
   });
-  await press('World clock');
+  await pressElement('World clock');
   return app;
 }
 
 export async function searchForCity(searchText: string) {
-  await press('Add');
+  await pressElement('Add');
   fireEvent.changeText(screen.getByLabelText('City or country'), searchText);
 }
 

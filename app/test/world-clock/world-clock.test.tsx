@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, press, setAppState } from '../render-app';
+import { advanceTime, pressElement, setAppState } from '../render-app';
 import { dropRow, runAccessibilityAction } from '../row-actions';
 import { getClockLabels, renderWorldClock, searchForCity } from './clock-actions';
 
@@ -12,7 +12,7 @@ describe('adding', () => {
     await renderWorldClock([]);
     await searchForCity('kathm');
 
-    await press('Kathmandu');
+    await pressElement('Kathmandu');
 
     expect(getClockLabels()).toEqual(['Kathmandu, 10:57 PM, Today, 9 hours 45 minutes ahead']);
   });
@@ -21,7 +21,7 @@ describe('adding', () => {
     const { services } = await renderWorldClock(['Tokyo']);
     await searchForCity('tokyo');
 
-    await press('Added');
+    await pressElement('Added');
 
     expect(services.dialogs.showAlert).toHaveBeenCalledWith('Tokyo is already in your list');
   });
@@ -30,7 +30,7 @@ describe('adding', () => {
     const { services } = await renderWorldClock([], 'Asia/Calcutta');
     await searchForCity('kolkata');
 
-    await press('Kolkata');
+    await pressElement('Kolkata');
 
     expect(services.dialogs.showAlert).toHaveBeenCalledWith('Kolkata is already shown as your time');
   });
@@ -38,7 +38,7 @@ describe('adding', () => {
   it('adds St. Thomas with one press when the device is elsewhere', async () => {
     await renderWorldClock([], 'America/New_York');
 
-    await press('Add St. Thomas');
+    await pressElement('Add St. Thomas');
 
     expect(getClockLabels()).toEqual(['St. Thomas, 1:12 PM, Today, 1 hour ahead']);
   });
@@ -89,7 +89,7 @@ describe('rows', () => {
     dropRow(1, 0);
     await advanceTime(50);
     await restartApp();
-    await press('World clock');
+    await pressElement('World clock');
 
     expect(getClockLabels()).toEqual([SYDNEY_LABEL, LONDON_LABEL]);
   });
@@ -98,7 +98,7 @@ describe('rows', () => {
     await renderWorldClock(['London', 'Sydney']);
     await runAccessibilityAction(LONDON_LABEL, 'Delete');
 
-    await press('Undo');
+    await pressElement('Undo');
 
     expect(getClockLabels()).toEqual([LONDON_LABEL, SYDNEY_LABEL]);
   });

@@ -15,9 +15,9 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 export interface ProviderCache {
   /** Returns a fresh value, else the last good one. Rejects only when there is none. */
-  read<Value extends object>(query: CacheQuery<Value>, caller: Caller): Promise<CacheEntry<Value>>;
+  readEntry<Value extends object>(query: CacheQuery<Value>, caller: Caller): Promise<CacheEntry<Value>>;
   /** Returns what this instance has in memory, expired or not, without I/O. */
-  peek<Value extends object>(query: CacheQuery<Value>): CacheEntry<Value> | undefined;
+  peekEntry<Value extends object>(query: CacheQuery<Value>): CacheEntry<Value> | undefined;
 }
 
 interface Failure {
@@ -50,14 +50,14 @@ export function createProviderCache(dependencies: ServerDependencies): ProviderC
   const failures = new LRUCache<string, Failure>({ max: MAX_ENTRY_COUNT });
   const pendingRefreshes = new Map<string, { callerId: string; promise: Promise<CacheEntry<object>> }>();
 
-  function peek<Value extends object>(query: CacheQuery<Value>): CacheEntry<Value> | undefined {
+  function peekEntry<Value extends object>(query: CacheQuery<Value>): CacheEntry<Value> | undefined {
     const entry = entries.get(query.key) as CacheEntry<Value> | undefined;
     const isTooOld = entry && clock.getNowMs() - entry.fetchedAtMs > (query.maxAgeMs ?? Infinity);
     return isTooOld ? undefined : entry;
   }
 
   function findFreshEntry<Value extends object>(query: CacheQuery<Value>): CacheEntry<Value> | undefined {
-    const entry = peek(query);
+    const entry = peekEntry(query);
     const isFresh =
       entry && entry.expiresAtMs > clock.getNowMs() && (query.isSufficient?.(entry.value) ?? true);
     return isFresh ? entry : undefined;
@@ -75,7 +75,9 @@ export function createProviderCache(dependencies: ServerDependencies): ProviderC
     caller: Caller,
   ): Promise<CacheEntry<Value>> {
     await caller.countCacheMiss?.();
-    const value = await query.quota.runRequest(caller.quotaShare, () => query.fetchValue(peek(query)?.value));
+    const value = await query.quota.runRequest(caller.quotaShare, () =>
+      query.fetchValue(peekEntry(query)?.value),
+    );
     const fetchedAtMs = clock.getNowMs();
     const entry = { value, fetchedAtMs, expiresAtMs: fetchedAtMs + query.getTtlMs(value, fetchedAtMs) };
     entries.set(query.key, entry);
@@ -93,7 +95,7 @@ export function createProviderCache(dependencies: ServerDependencies): ProviderC
 
     // Another instance, or this one before a restart, can have stored a newer value.
     const storedEntry = await store.readEntry(query.key, query.schema);
-    if (storedEntry && storedEntry.fetchedAtMs > (peek(query)?.fetchedAtMs ?? 0)) {
+    if (storedEntry && storedEntry.fetchedAtMs > (peekEntry(query)?.fetchedAtMs ?? 0)) {
       entries.set(query.key, storedEntry);
     }
 
@@ -125,7 +127,7 @@ export function createProviderCache(dependencies: ServerDependencies): ProviderC
     }
   }
 
-  async function read<Value extends object>(
+  async function readEntry<Value extends object>(
     query: CacheQuery<Value>,
     caller: Caller,
   ): Promise<CacheEntry<Value>> {
@@ -135,13 +137,13 @@ export function createProviderCache(dependencies: ServerDependencies): ProviderC
     const refresh = joinRefresh(query, caller);
     try {
       const refreshedEntry = await waitAtMost(refresh, settings.refreshWaitMs ?? DEFAULT_REFRESH_WAIT_MS);
-      return refreshedEntry ?? peek(query) ?? (await refresh);
+      return refreshedEntry ?? peekEntry(query) ?? (await refresh);
     } catch (error) {
-      const lastGoodEntry = peek(query);
+      const lastGoodEntry = peekEntry(query);
       if (lastGoodEntry) return lastGoodEntry;
       throw error;
     }
   }
 
-  return { read, peek };
+  return { readEntry, peekEntry };
 }

@@ -38,5 +38,8 @@ export function createBoardService({
     },
   };
 
-  return { getBoard: () => cache.read(query, BOARD_CALLER), peekBoard: () => cache.peek(query)?.value };
+  return {
+    getBoard: () => cache.readEntry(query, BOARD_CALLER),
+    peekBoard: () => cache.peekEntry(query)?.value,
+  };
 }

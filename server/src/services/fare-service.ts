@@ -81,7 +81,7 @@ export function createFareService({ cache, quotas, providers, clock }: ServiceCo
     const { fares: provider } = providers;
     const { fares: quota } = quotas;
     if (!provider || !quota) throw new NotConfiguredError('fares');
-    return cache.read(
+    return cache.readEntry(
       {
         key,
         schema,

@@ -41,7 +41,7 @@ export function createHotelService({ cache, quotas, providers, clock }: ServiceC
   async function searchHotels(search: HotelSearch, caller: Caller): Promise<CacheEntry<{ hotels: Hotel[] }>> {
     if (!provider || !quota) throw new NotConfiguredError('hotels');
     const { name, airport } = search;
-    const hotelEntry = await cache.read(
+    const hotelEntry = await cache.readEntry(
       {
         key: `hotels:${airport.code}:${name}`,
         schema: hotelListSchema,
@@ -58,7 +58,7 @@ export function createHotelService({ cache, quotas, providers, clock }: ServiceC
     // Keyed by hotel, so the keystrokes that find the same hotels share one price request.
     const hotelIds = hotels.map(({ id }) => id).sort();
     const priceEntry = await cache
-      .read(
+      .readEntry(
         {
           key: `hotel-prices:${stay.checkIn}:${stay.checkOut}:${hotelIds.join()}`,
           schema: priceTableSchema,

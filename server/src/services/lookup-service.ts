@@ -77,7 +77,7 @@ export function createLookupService(
     { flightNumber, departureDate }: LookupParameters,
     caller: Caller,
   ): Promise<LookupEntry> {
-    return cache.read<FlightLookup>(
+    return cache.readEntry<FlightLookup>(
       {
         key: `legs:${flightNumber}:${departureDate}`,
         schema: flightLookupSchema,

@@ -54,11 +54,11 @@ export function createPositionService(context: ServiceContext, boardService: Boa
     // A batch that completed meanwhile ends this wait, so that refreshes stay one interval apart.
     const isSufficient = (snapshot: PositionSnapshot): boolean =>
       snapshot !== entry.value || snapshot.callsigns.includes(callsign);
-    return cache.read({ ...query, isSufficient }, SNAPSHOT_CALLER);
+    return cache.readEntry({ ...query, isSufficient }, SNAPSHOT_CALLER);
   }
 
   async function readSnapshot(callsign: string): Promise<SnapshotEntry> {
-    let entry = await cache.read(query, SNAPSHOT_CALLER);
+    let entry = await cache.readEntry(query, SNAPSHOT_CALLER);
     for (let batchCount = 0; batchCount < MAX_BATCH_COUNT; batchCount += 1) {
       if (entry.value.callsigns.includes(callsign) || isExpired(entry)) break;
       const nextEntry = await readNextBatch(entry, callsign);
@@ -81,7 +81,7 @@ export function createPositionService(context: ServiceContext, boardService: Boa
   }
 
   async function getPosition(callsign: string, caller: Caller): Promise<CacheEntry<Position | undefined>> {
-    const isTracked = isRequested(callsign) || cache.peek(query)?.value.callsigns.includes(callsign);
+    const isTracked = isRequested(callsign) || cache.peekEntry(query)?.value.callsigns.includes(callsign);
     if (!isTracked) await countNewCallsign(callsign, caller);
     recordRequest(callsign, caller.id);
 

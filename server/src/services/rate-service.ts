@@ -32,5 +32,5 @@ export function createRateService({ cache, quotas, providers, clock }: ServiceCo
     },
   };
 
-  return { getRates: () => cache.read(query, RATE_CALLER) };
+  return { getRates: () => cache.readEntry(query, RATE_CALLER) };
 }

@@ -57,8 +57,8 @@ export function createWeatherService({ cache, quotas, providers, clock }: Servic
   async function getWeather(): Promise<CacheEntry<Weather>> {
     // The quota has already logged a failure.
     const [observationEntry, warningEntry] = await Promise.all([
-      cache.read(observationQuery, WEATHER_CALLER).catch(() => undefined),
-      cache.read(warningQuery, WEATHER_CALLER).catch(() => undefined),
+      cache.readEntry(observationQuery, WEATHER_CALLER).catch(() => undefined),
+      cache.readEntry(warningQuery, WEATHER_CALLER).catch(() => undefined),
     ]);
     if (!observationEntry && !warningEntry) throw new UnavailableError('Both weather providers failed');
 
