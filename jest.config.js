@@ -1,4 +1,6 @@
 module.exports = {
+  // The default leaves one core idle, which doubles the run on two cores.
+  maxWorkers: '100%',
   projects: [
     '<rootDir>/domain',
     '<rootDir>/server',
