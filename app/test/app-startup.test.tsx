@@ -37,15 +37,25 @@ it('replaces a corrupt cached board', async () => {
   expect(getRowLabels()).toHaveLength(1);
 });
 
-it('shows the error boundary when a screen throws', async () => {
-  jest.spyOn(console, 'error').mockImplementation();
+describe('when a screen throws', () => {
   function ThrowingMapView(): never {
     throw new Error('MapView failed to render');
   }
-  await renderBoard([buildFlight()], { components: { MapView: ThrowingMapView } });
-  await openFirstFlight();
 
-  await pressElement('Track');
+  beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    await renderBoard([buildFlight()], { components: { MapView: ThrowingMapView } });
+    await openFirstFlight();
+    await pressElement('Track');
+  });
 
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  it('shows the error boundary', () => {
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('returns to the previous screen on "Go back"', async () => {
+    await pressElement('Go back');
+
+    expect(screen.getByLabelText('To St. Thomas, 1:30 PM AST')).toBeOnTheScreen();
+  });
 });

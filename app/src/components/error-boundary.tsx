@@ -7,7 +7,12 @@ import { Button } from './button';
 import { ScrollScreen } from './screen';
 import { StateView } from './state-view';
 
-function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+interface ErrorBoundaryProps extends PropsWithChildren {
+  /** For a screen that covers the tab bar, whose own way back is gone after a crash. */
+  onGoBack?: () => void;
+}
+
+function CrashScreen({ resetErrorBoundary, onGoBack }: FallbackProps & ErrorBoundaryProps): ReactElement {
   return (
     <ScrollScreen>
       <StateView
@@ -17,11 +22,16 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
         message="This screen ran into a problem. Everything you saved is safe."
       >
         <Button label="Try again" icon={RefreshCw} onPress={() => resetErrorBoundary()} />
+        {onGoBack && <Button label="Go back" variant="secondary" onPress={onGoBack} />}
       </StateView>
     </ScrollScreen>
   );
 }
 
-export function ErrorBoundary({ children }: PropsWithChildren): ReactElement {
-  return <ReactErrorBoundary FallbackComponent={CrashScreen}>{children}</ReactErrorBoundary>;
+export function ErrorBoundary({ onGoBack, children }: ErrorBoundaryProps): ReactElement {
+  return (
+    <ReactErrorBoundary fallbackRender={(props) => <CrashScreen {...props} onGoBack={onGoBack} />}>
+      {children}
+    </ReactErrorBoundary>
+  );
 }

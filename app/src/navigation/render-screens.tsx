@@ -33,8 +33,8 @@ export function renderScreens(level: RouteDefinition['level']): ReactElement[] {
         name={name as keyof ScreenParams}
         component={component as ComponentType}
         options={level === 'modal' ? { presentation: 'modal', ...options } : options}
-        layout={({ children }) => (
-          <ErrorBoundary>
+        layout={({ children, navigation }) => (
+          <ErrorBoundary onGoBack={level === 'tab' ? undefined : () => navigation.goBack()}>
             {children}
             {level === 'modal' && <ToastHost />}
           </ErrorBoundary>

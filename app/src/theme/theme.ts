@@ -11,15 +11,22 @@ interface Theme {
 const LIGHT_THEME: Theme = { colorScheme: 'light', colors: lightColors };
 const DARK_THEME: Theme = { colorScheme: 'dark', colors: darkColors };
 
-function subscribeToAppearance(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
+// One listener holds the scheme for all components, so they cannot disagree while a change is being delivered.
+let isDark = Appearance.getColorScheme() === 'dark';
+const themeListeners = new Set<() => void>();
+
+Appearance.addChangeListener(({ colorScheme }) => {
+  isDark = colorScheme === 'dark';
+  themeListeners.forEach((listener) => listener());
+});
+
+function subscribeToTheme(listener: () => void): () => void {
+  themeListeners.add(listener);
+  return () => themeListeners.delete(listener);
 }
 
 export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToAppearance, () =>
-    Appearance.getColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME,
-  );
+  return useSyncExternalStore(subscribeToTheme, () => (isDark ? DARK_THEME : LIGHT_THEME));
 }
 
 /** Builds a style sheet once per color scheme, and returns a hook that selects the current one. */

@@ -81,7 +81,7 @@ export function LegRow({ leg, side, title, label, tone, onPress }: LegRowProps):
       {!isNarrow && <AirlineBadge airlineCode={airlineCode} />}
       <View style={styles.lines}>
         <View style={[styles.line, isStacked && styles.stackedLine]}>
-          <Text variant="headline" numberOfLines={isStacked ? undefined : 1} style={styles.label}>
+          <Text variant="headline" style={styles.label}>
             {title ?? otherEndpoint.city}
             {!title && <Text color="textSecondary" weight="medium">{` ${otherEndpoint.airportCode}`}</Text>}
           </Text>

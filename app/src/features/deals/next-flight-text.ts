@@ -2,7 +2,7 @@ import { type Flight, formatFlightNumber, getDisplayStatus } from '@airport/doma
 
 /** Returns what a buyer should know about the flight's status, or undefined when it runs as planned. */
 export function getDisruptionLabel(flight: Flight): string | undefined {
-  if (flight.isCancellationUnconfirmed) return 'May be cancelled';
+  if (flight.isCancellationUnconfirmed) return 'Status unconfirmed';
   if (flight.status === 'boarding') return 'Boarding';
   return getDisplayStatus(flight) === 'delayed' ? 'Delayed' : undefined;
 }

@@ -17,7 +17,7 @@ export function PackingItemEditorScreen({ route }: ScreenProps<'PackingItemEdito
   const form = useForm({ resolver: createFormResolver(itemFormSchema), defaultValues: { text } });
   return (
     <EditorScreen
-      title="Edit Item"
+      title="Edit item"
       form={form}
       onSave={(changes) => write((database) => updatePackingItems(database, [itemId], changes))}
     >

@@ -59,7 +59,7 @@ export function PackingListEditorScreen({ route }: ScreenProps<'PackingListEdito
 
   return (
     <EditorScreen
-      title={editedList ? 'Edit List' : 'New List'}
+      title={editedList ? 'Edit list' : 'New list'}
       form={form}
       onSave={saveList}
       onSaved={editedList ? undefined : () => openInCurrentTab('PackingList', { listId })}
