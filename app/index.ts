@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { createApiClient } from './src/api/api-client';
@@ -40,4 +41,6 @@ const appProps = {
   platformComponents: { MapView, DateTimePicker, AdBanner },
 };
 
+// App hides the splash screen once the fonts and the database are ready.
+void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, appProps));

@@ -46,7 +46,7 @@ export function App({ apiClient, platformServices, platformComponents }: AppProp
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          <ErrorBoundary>
+          <ErrorBoundary onError={hideSplashScreen}>
             <PlatformServicesContext value={platformServices}>
               <PlatformComponentsContext value={platformComponents}>
                 <ApiClientContext value={apiClient}>

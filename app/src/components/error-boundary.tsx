@@ -10,6 +10,7 @@ import { StateView } from './state-view';
 interface ErrorBoundaryProps extends PropsWithChildren {
   /** For a screen that covers the tab bar, whose own way back is gone after a crash. */
   onGoBack?: () => void;
+  onError?: () => void;
 }
 
 function CrashScreen({ resetErrorBoundary, onGoBack }: FallbackProps & ErrorBoundaryProps): ReactElement {
@@ -28,9 +29,12 @@ function CrashScreen({ resetErrorBoundary, onGoBack }: FallbackProps & ErrorBoun
   );
 }
 
-export function ErrorBoundary({ onGoBack, children }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ onGoBack, onError, children }: ErrorBoundaryProps): ReactElement {
   return (
-    <ReactErrorBoundary fallbackRender={(props) => <CrashScreen {...props} onGoBack={onGoBack} />}>
+    <ReactErrorBoundary
+      onError={onError}
+      fallbackRender={(props) => <CrashScreen {...props} onGoBack={onGoBack} />}
+    >
       {children}
     </ReactErrorBoundary>
   );
