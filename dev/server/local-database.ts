@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 
 import { readEnvironment } from '@airport/server/env-file';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 
 const DEFAULT_DATABASE_NAME = 'airport_dev';
 const MAINTENANCE_DATABASE_NAME = 'postgres';
@@ -84,9 +84,13 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
   }
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceStatement(
+/** `with (force)` fails while autovacuum is connected, because only a superuser may terminate its worker. */
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const databaseName = escapeLiteral(createClient(databaseUrl).database ?? '');
+  await runMaintenanceStatement(
     databaseUrl,
-    (identifier) => `drop database if exists ${identifier} with (force)`,
+    () =>
+      `select pg_terminate_backend(pid) from pg_stat_activity where datname = ${databaseName} and usename = current_user`,
   );
+  await runMaintenanceStatement(databaseUrl, (identifier) => `drop database if exists ${identifier}`);
 }
